@@ -1,0 +1,3 @@
+export function DeviceMapSurface(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { PackageServices } from '../../packageServices';
+
+export function createDevicePackageServices(): PackageServices {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function DeviceCastButton(): null {
+  return null;
+}

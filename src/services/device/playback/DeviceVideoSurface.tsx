@@ -1,0 +1,3 @@
+export function DeviceVideoSurface(): null {
+  return null;
+}

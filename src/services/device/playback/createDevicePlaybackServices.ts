@@ -1,0 +1,5 @@
+import type { PlaybackServices } from '../../playbackServices';
+
+export function createDevicePlaybackServices(): PlaybackServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SharingServices } from '../../sharingServices';
+
+export function createDeviceSharingServices(): SharingServices {
+  return {};
+}

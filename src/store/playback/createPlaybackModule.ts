@@ -1,0 +1,9 @@
+import type { StoreContext } from '../storeContext';
+
+export interface PlaybackModule {
+  hydrate(): Promise<void>;
+}
+
+export function createPlaybackModule(_context: StoreContext): PlaybackModule {
+  return { hydrate: async () => {} };
+}
