@@ -1,0 +1,3 @@
+export function HoleshotTargetRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function UnsavedHoleshotPrompt(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RecordingBanner(): null {
+  return null;
+}

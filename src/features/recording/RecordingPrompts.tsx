@@ -1,0 +1,3 @@
+export function RecordingPrompts(): null {
+  return null;
+}

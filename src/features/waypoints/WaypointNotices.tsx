@@ -1,0 +1,3 @@
+export function WaypointNotices(): null {
+  return null;
+}

@@ -1,0 +1,16 @@
+export const settings = {
+  display: 'Display',
+  units: 'Units',
+  theme: 'Theme',
+  light: 'Light',
+  dark: 'Dark',
+  recording: 'Recording',
+  keepAwake: 'Keep screen awake',
+  keepAwakeHint: 'While recording',
+  saveFailed: 'The setting could not be saved, so it lasts only until Wakereel closes.',
+  dataAndHelp: 'Data and help',
+  importExport: 'Import and export',
+  importExportHint: 'Copy trips to and from a computer',
+  feedback: { title: 'Feedback', hint: 'Report a bug or ask for a feature' },
+  about: { title: 'About Wakereel' },
+};

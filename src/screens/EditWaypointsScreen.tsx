@@ -1,0 +1,3 @@
+export function EditWaypointsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HoleshotCompareScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HoleshotResultScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HoleshotRunScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HoleshotsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MoviePlayerScreen(): null {
+  return null;
+}

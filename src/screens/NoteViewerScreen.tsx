@@ -1,0 +1,3 @@
+export function NoteViewerScreen(): null {
+  return null;
+}

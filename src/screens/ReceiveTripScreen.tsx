@@ -1,0 +1,3 @@
+export function ReceiveTripScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ShareTripScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TripRecordingScreen(): null {
+  return null;
+}

@@ -1,0 +1,2 @@
+export type VideoSurfaceProps = object;
+export type CastButtonProps = object;
