@@ -1,0 +1,3 @@
+export function PreviewCaptureOverlay(): null {
+  return null;
+}

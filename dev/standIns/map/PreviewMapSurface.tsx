@@ -1,0 +1,3 @@
+export function PreviewMapSurface(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PreviewPackageOverlay(): null {
+  return null;
+}

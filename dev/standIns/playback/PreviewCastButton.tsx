@@ -1,0 +1,3 @@
+export function PreviewCastButton(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FakeCastButton(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FakeMapSurface(): null {
+  return null;
+}

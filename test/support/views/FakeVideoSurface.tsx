@@ -1,0 +1,3 @@
+export function FakeVideoSurface(): null {
+  return null;
+}
