@@ -1,1 +1,1 @@
-export const holeshots = {};
+export const holeshots = { start: 'Start Holeshot' };

@@ -3,6 +3,7 @@ import type { MotionModule } from '../motion/createMotionModule';
 import type { GpsModule } from '../gps/createGpsModule';
 import type { RecordingModule } from '../recording/createRecordingModule';
 import type { StoreContext } from '../storeContext';
+import { createHoleshotLibrary, type HoleshotLibrary } from './holeshotLibrary';
 
 interface HoleshotDependencies extends StoreContext {
   settings: SettingsStore;
@@ -11,10 +12,8 @@ interface HoleshotDependencies extends StoreContext {
   recording: RecordingModule;
 }
 
-export interface HoleshotModule {
-  hydrate(): Promise<void>;
-}
+export type HoleshotModule = HoleshotLibrary;
 
-export function createHoleshotModule(_dependencies: HoleshotDependencies): HoleshotModule {
-  return { hydrate: async () => {} };
+export function createHoleshotModule(dependencies: HoleshotDependencies): HoleshotModule {
+  return createHoleshotLibrary(dependencies);
 }

@@ -1,0 +1,36 @@
+import { bisectRight, range } from 'd3-array';
+
+import { clampValue } from '../math/clamp';
+
+/** A piecewise linear function of time. `timesS` is ascending and as long as `values`. */
+export interface Series {
+  timesS: readonly number[];
+  values: readonly number[];
+}
+
+export function createSeries<Point extends { tS: number }>(
+  points: readonly Point[],
+  getValue: (point: Point) => number,
+): Series {
+  return { timesS: points.map(({ tS }) => tS), values: points.map(getValue) };
+}
+
+/** Holds the first and the last value outside the series. */
+export function interpolateValue({ timesS, values }: Series, tS: number): number {
+  const endIndex = clampValue(bisectRight(timesS, tS), 0, timesS.length - 1);
+  const startIndex = Math.max(endIndex - 1, 0);
+  const startS = timesS[startIndex] ?? NaN;
+  const endS = timesS[endIndex] ?? NaN;
+  const startValue = values[startIndex] ?? NaN;
+  const endValue = values[endIndex] ?? NaN;
+  if (tS >= endS) return endValue;
+  if (tS <= startS) return startValue;
+  return startValue + ((endValue - startValue) * (tS - startS)) / (endS - startS);
+}
+
+/** Returns `count` values at equal intervals, from the first time of the series to the last. */
+export function resampleValues(series: Series, count: number): number[] {
+  const startS = series.timesS[0] ?? 0;
+  const durationS = (series.timesS.at(-1) ?? 0) - startS;
+  return range(count).map((index) => interpolateValue(series, startS + (durationS * index) / (count - 1)));
+}
