@@ -80,7 +80,9 @@ export function startBoatSimulator({
   function runStep(scenario: Scenario, stepMs: number): void {
     boat = stepBoat(boat, scenario, stepMs / 1000);
     clock.advanceTime(stepMs);
-    motionSensor.emitSample(computeMotionSample(boat, clock.getTimeMs(), scenario));
+    // A log has no motion data, and the model's would contradict its speeds.
+    if (scenario.boat !== 'log')
+      motionSensor.emitSample(computeMotionSample(boat, clock.getTimeMs(), scenario));
     const fixes = takeDueFixes(scenario, clock.getTimeMs());
     if (fixes.length === 0) return;
     location.emitFixes(fixes).catch(logError);
