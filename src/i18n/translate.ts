@@ -24,6 +24,10 @@ export type MessageKey = KeyPaths<typeof en>;
 
 const i18n = new I18n({ en }, { locale: 'en' });
 
+// One pass, because the default would also expand a placeholder inside a value, such as a trip's name.
+i18n.interpolate = (_i18n, message, values) =>
+  message.replace(/%\{(\w+)\}/g, (_placeholder, name: string) => String(values[name]));
+
 export function translate(key: MessageKey, values?: Record<string, string | number>): string {
   return i18n.t(key, values);
 }
