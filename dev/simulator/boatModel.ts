@@ -12,7 +12,9 @@ import { HARBOUR_ROUTE, type BoatRoute } from './harbourRoute';
 import type { Scenario } from './scenario';
 
 const MAX_TURN_RATE_DEG_PER_S = 9;
-const MARK_RADIUS_M = 140;
+const MARK_RADIUS_M = 260;
+/** On a route the boat closes its course error with this time constant, which rounds the corners. */
+const STEERING_TIME_CONSTANT_S = 12;
 const HOLESHOT_REFERENCE_SPEED_MPS = convertSpeedToMps(50, 'kmh');
 const HOLESHOT_TOP_SPEED_MPS = convertSpeedToMps(70, 'kmh');
 /** Off Sydney Heads, with open water on every course. */
@@ -32,6 +34,7 @@ interface Helm {
   speedMps: number;
   courseDeg: number;
   maxAccelerationMps2: number;
+  maxTurnRateDegPerS?: number;
 }
 
 const getMark = (route: BoatRoute, index: number): BoatRoute[0] => route[index % route.length] ?? route[0];
@@ -58,7 +61,10 @@ function computeHelm(state: BoatState, controls: BoatControls, route: BoatRoute)
       const mark = getMark(route, state.markIndex);
       // Easing toward the leg's speed gives a throttle's curve instead of a ramp.
       const maxAccelerationMps2 = Math.min(2.5, 0.05 + Math.abs(mark.speedMps - state.speedMps) / 8);
-      return { speedMps: mark.speedMps, courseDeg: computeCourseDeg(state, mark), maxAccelerationMps2 };
+      const courseDeg = computeCourseDeg(state, mark);
+      const maxTurnRateDegPerS =
+        Math.abs(normalizeSignedDegrees(courseDeg - state.courseDeg)) / STEERING_TIME_CONSTANT_S;
+      return { speedMps: mark.speedMps, courseDeg, maxAccelerationMps2, maxTurnRateDegPerS };
     }
     case 'steady':
       return {
@@ -87,7 +93,7 @@ export function stepBoat(
   const helm = computeHelm(state, controls, route);
   const maxSpeedChangeMps = helm.maxAccelerationMps2 * stepS;
   const speedChangeMps = clampValue(helm.speedMps - state.speedMps, -maxSpeedChangeMps, maxSpeedChangeMps);
-  const maxTurnDeg = MAX_TURN_RATE_DEG_PER_S * stepS;
+  const maxTurnDeg = (helm.maxTurnRateDegPerS ?? MAX_TURN_RATE_DEG_PER_S) * stepS;
   const turnDeg = clampValue(
     normalizeSignedDegrees(helm.courseDeg - state.courseDeg),
     -maxTurnDeg,

@@ -75,7 +75,7 @@ export const settings = {
     credits: {
       coastline: {
         title: 'Coastlines',
-        hint: '© OpenStreetMap contributors, ODbL. Good to about 25 m near towns.',
+        hint: '© OpenStreetMap contributors, ODbL. Simplified.',
       },
       lakes: {
         title: 'Lakes',
