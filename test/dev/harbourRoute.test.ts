@@ -10,18 +10,20 @@ import { scenarioSchema } from '../../dev/simulator/scenario';
 
 const SYDNEY_TILE = { zoom: 8, x: 235, y: 153 };
 
-async function readSeaPolygons({ zoom, x, y }) {
+async function readWaterPolygons({ zoom, x, y }) {
   const archive = new Uint8Array(readFileSync('assets/map/coastline.pmtiles'));
   const tiles = new PMTiles({
     getKey: () => 'coastline',
     getBytes: async (offset, length) => ({ data: archive.slice(offset, offset + length).buffer }),
   });
-  const { sea } = new VectorTile(new Pbf((await tiles.getZxy(zoom, x, y)).data)).layers;
-  return Array.from({ length: sea.length }, (_, index) => sea.feature(index).toGeoJSON(x, y, zoom));
+  const { layers } = new VectorTile(new Pbf((await tiles.getZxy(zoom, x, y)).data));
+  return [layers.sea, layers.inland_water].flatMap((layer) =>
+    Array.from({ length: layer.length }, (_, index) => layer.feature(index).toGeoJSON(x, y, zoom)),
+  );
 }
 
 test('two laps of the simulated route stay on the water of the bundled map', async () => {
-  const seaPolygons = await readSeaPolygons(SYDNEY_TILE);
+  const waterPolygons = await readWaterPolygons(SYDNEY_TILE);
   const scenario = scenarioSchema.parse({});
   const positions = [];
   for (
@@ -32,6 +34,8 @@ test('two laps of the simulated route stay on the water of the bundled map', asy
     positions.push([boat.lon, boat.lat]);
   }
   expect(
-    positions.filter((position) => !seaPolygons.some((polygon) => booleanPointInPolygon(position, polygon))),
+    positions.filter(
+      (position) => !waterPolygons.some((polygon) => booleanPointInPolygon(position, polygon)),
+    ),
   ).toEqual([]);
 });
