@@ -1,8 +1,16 @@
 import type { PlaybackServices } from '../../../src/services/playbackServices';
 import type { HeadlessEnvironment } from '../headlessEnvironment';
+import { createSimulatedCasting, type SimulatedCasting } from './simulatedCasting';
+import { createSimulatedMediaPlayers, type SimulatedMediaPlayers } from './simulatedMediaPlayers';
 
-export type HeadlessPlaybackServices = PlaybackServices;
+export interface HeadlessPlaybackServices extends PlaybackServices {
+  mediaPlayers: SimulatedMediaPlayers;
+  casting: SimulatedCasting;
+}
 
-export function createHeadlessPlaybackServices(_environment: HeadlessEnvironment): HeadlessPlaybackServices {
-  return {};
+export function createHeadlessPlaybackServices(environment: HeadlessEnvironment): HeadlessPlaybackServices {
+  return {
+    mediaPlayers: createSimulatedMediaPlayers(environment),
+    casting: createSimulatedCasting(environment.system.platform),
+  };
 }

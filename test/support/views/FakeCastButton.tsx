@@ -1,3 +1,7 @@
-export function FakeCastButton(): null {
-  return null;
+import { View } from 'react-native';
+
+import type { CastButtonProps } from '../../../src/ui/playbackViewProps';
+
+export function FakeCastButton({ label }: CastButtonProps) {
+  return <View accessible role="button" aria-label={label} />;
 }

@@ -1,3 +1,5 @@
-export function FakeVideoSurface(): null {
-  return null;
+import { View } from 'react-native';
+
+export function FakeVideoSurface() {
+  return <View testID="videoSurface" />;
 }

@@ -1,5 +1,12 @@
+import { Linking } from 'react-native';
+
 import type { PlaybackServices } from '../../playbackServices';
+import { createDeviceAudioPlayer } from './createDeviceAudioPlayer';
+import { createDeviceVideoPlayer } from './createDeviceVideoPlayer';
 
 export function createDevicePlaybackServices(): PlaybackServices {
-  return {};
+  return {
+    mediaPlayers: { createAudioPlayer: createDeviceAudioPlayer, createVideoPlayer: createDeviceVideoPlayer },
+    casting: { openCastSettings: () => Linking.sendIntent('android.settings.CAST_SETTINGS') },
+  };
 }

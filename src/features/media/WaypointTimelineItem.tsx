@@ -1,0 +1,181 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { translate } from '../../i18n/translate';
+import type { MediaNote } from '../../lib/model/mediaNote';
+import type { Trip } from '../../lib/model/trip';
+import type { WaypointEntry } from '../../lib/waypoints/waypointEntry';
+import { CONTROL_HEIGHT, RADIUS, SPACE } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/theme';
+import { AppText } from '../../ui/AppText';
+import { Icon } from '../../ui/Icon';
+import { PressableSurface } from '../../ui/PressableSurface';
+import { getWaypointTitle } from '../waypoints/waypointText';
+import { describeNote } from './describeNote';
+import { NoteThumbnail } from './NoteThumbnail';
+import { useWaypointDetails } from './useWaypointDetails';
+
+const TILE_SIZE = 72;
+const TILE_GAP = 6;
+const MARKER_SIZE = 30;
+/** Bounds the cost of a row. The last tile stands for the notes that are left out. */
+const MAX_TILE_COUNT = 8;
+
+interface WaypointTimelineItemProps {
+  trip: Trip;
+  waypoint: WaypointEntry;
+  isLast: boolean;
+  isSelected: boolean;
+  onSelect: (waypointId: string) => void;
+}
+
+function TextTile({ text }: { text: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.tile, styles.textTile]}>
+      <Icon name="format-quote-open" size={20} color="primary" />
+      <AppText variant="caption" numberOfLines={3} maxFontSizeMultiplier={1.4} style={styles.excerpt}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+function NoteTiles({ tripId, notes }: { tripId: string; notes: readonly MediaNote[] }): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const shownNotes = notes.length > MAX_TILE_COUNT ? notes.slice(0, MAX_TILE_COUNT - 1) : notes;
+  const firstHiddenNote = notes[shownNotes.length];
+  const hiddenCount = notes.length - shownNotes.length;
+  const openNote = ({ id }: MediaNote): void => navigation.navigate('NoteViewer', { tripId, noteId: id });
+
+  return (
+    <View style={styles.tiles}>
+      {shownNotes.map((note) => (
+        <PressableSurface key={note.id} label={describeNote(note)} onPress={() => openNote(note)}>
+          {note.text === null ? (
+            <NoteThumbnail note={note} size={TILE_SIZE} />
+          ) : (
+            <TextTile text={note.text} />
+          )}
+        </PressableSurface>
+      ))}
+      {firstHiddenNote && (
+        <PressableSurface
+          label={translate('playback.timeline.moreNotes', { count: hiddenCount })}
+          onPress={() => openNote(firstHiddenNote)}
+          style={[styles.tile, styles.overflowTile]}
+        >
+          <AppText
+            variant="figureXs"
+            color="primary"
+            maxFontSizeMultiplier={1.3}
+          >{`+${hiddenCount}`}</AppText>
+        </PressableSurface>
+      )}
+    </View>
+  );
+}
+
+/** One row of Trip Detail's list. The header selects the waypoint, and a tile opens the viewer. */
+export const WaypointTimelineItem = memo(function WaypointTimelineItem({
+  trip,
+  waypoint,
+  isLast,
+  isSelected,
+  onSelect,
+}: WaypointTimelineItemProps): ReactElement {
+  const styles = useStyles();
+  const { id, number, notes } = waypoint;
+  const title = getWaypointTitle(waypoint);
+  const details = useWaypointDetails(trip, waypoint);
+
+  return (
+    <View style={styles.row} testID="timeline.item">
+      {isSelected && <View style={styles.selection} />}
+      {number > 1 && <View style={[styles.connector, styles.connectorAbove]} />}
+      {!isLast && <View style={[styles.connector, styles.connectorBelow]} />}
+      <PressableSurface
+        label={
+          waypoint.title === ''
+            ? `${title}, ${details}`
+            : translate('playback.timeline.waypoint', { number, title, details })
+        }
+        aria-selected={isSelected}
+        onPress={() => onSelect(id)}
+        style={styles.header}
+      >
+        <View style={styles.marker}>
+          <AppText variant="captionStrong" color="onFill" maxFontSizeMultiplier={1.1}>
+            {number}
+          </AppText>
+        </View>
+        <View style={styles.headerText}>
+          <AppText variant="bodyStrong" style={styles.title}>
+            {title}
+          </AppText>
+          <AppText variant="caption" color="mutedText">
+            {details}
+          </AppText>
+        </View>
+      </PressableSurface>
+      <View style={styles.body}>
+        {notes.length > 0 ? (
+          <NoteTiles tripId={trip.id} notes={notes} />
+        ) : (
+          <AppText variant="caption" color="mutedText">
+            {translate('playback.timeline.noNotes')}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+});
+
+const MARKER_CENTER_Y = CONTROL_HEIGHT.touchTarget / 2;
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { paddingBottom: SPACE.sm },
+  selection: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: -SPACE.sm,
+    right: -SPACE.sm,
+    borderWidth: 1.5,
+    borderRadius: RADIUS.card,
+    borderColor: colors.waypoint,
+    backgroundColor: colors.surface,
+  },
+  connector: { position: 'absolute', left: MARKER_SIZE / 2 - 1, width: 2, backgroundColor: colors.border },
+  connectorAbove: { top: 2, height: MARKER_CENTER_Y },
+  connectorBelow: { top: MARKER_CENTER_Y, bottom: 2 },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.md },
+  marker: {
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    marginTop: MARKER_CENTER_Y - MARKER_SIZE / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.waypoint,
+  },
+  headerText: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACE.sm,
+    paddingTop: SPACE.md,
+    paddingBottom: SPACE.sm,
+  },
+  title: { flexShrink: 1 },
+  body: { marginLeft: MARKER_SIZE + SPACE.md },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
+  tile: { minHeight: TILE_SIZE, borderRadius: RADIUS.thumbnail, backgroundColor: colors.tint },
+  textTile: { width: 2 * TILE_SIZE + TILE_GAP, flexDirection: 'row', gap: 2, padding: TILE_GAP },
+  excerpt: { flex: 1 },
+  overflowTile: { width: TILE_SIZE, alignItems: 'center', justifyContent: 'center' },
+}));
