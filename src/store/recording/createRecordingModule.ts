@@ -1,9 +1,36 @@
-import type { RawFix } from '../../lib/model/sensorReadings';
-import type { TripStore } from '../tripStore';
-import type { MotionModule } from '../motion/createMotionModule';
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+
+import { logError } from '../../lib/async/logError';
+import { toIsoDateTime } from '../../lib/model/fields';
+import { findNearestPlaceName } from '../../lib/places/nearestPlace';
+import { createDefaultTripName } from '../../lib/places/tripName';
+import type { FilteredFix } from '../../lib/track/fixFilter';
+import { completeStatistics, EMPTY_TOTALS } from '../../lib/track/trackStatistics';
+import { EMPTY_CHECKPOINT, readTrackCheckpoint } from '../../storage/trackRepository';
+import { getTripRecordGroup } from '../../storage/tripRecords';
 import type { GpsModule } from '../gps/createGpsModule';
+import type { MotionModule } from '../motion/createMotionModule';
 import type { OverviewModule } from '../overviews/createOverviewModule';
 import type { StoreContext } from '../storeContext';
+import type { TripStore } from '../tripStore';
+import { createNewTrip } from './newTrip';
+import { createOpenTrack, type OpenTrack } from './openTrack';
+import { createRecorderInputs } from './recorderInputs';
+import { RecordingError } from './recordingError';
+import type { RecordingModule, RecordingState, RecordingStatus } from './recordingTypes';
+
+export type { RecordingModule };
+
+/** The fourth fix at 1 Hz reaches this even when it is early, so a kill loses less than 5 s. */
+const FLUSH_INTERVAL_MS = 3500;
+
+const IDLE_STATE: RecordingState = {
+  status: 'idle',
+  tripId: null,
+  statistics: completeStatistics(EMPTY_TOTALS),
+  writeStatus: 'ok',
+};
 
 interface RecordingDependencies extends StoreContext {
   trips: TripStore;
@@ -12,11 +39,194 @@ interface RecordingDependencies extends StoreContext {
   overviews: OverviewModule;
 }
 
-export interface RecordingModule {
-  hydrate(): Promise<void>;
-  receiveTaskFixes(fixes: RawFix[]): Promise<void>;
-}
+export function createRecordingModule(dependencies: RecordingDependencies): RecordingModule {
+  const { services, database, pendingOperations, formatDate, trips, motion, gps } = dependencies;
+  const { clock, lifecycle } = services;
+  const state = createStore<RecordingState>(() => IDLE_STATE);
+  const inputs = createRecorderInputs(services.location, gps, motion);
+  /** Every write and change of status waits here, so that a late flush cannot undo Save or Discard. */
+  const enqueue = pLimit(1);
+  let track: OpenTrack | null = null;
+  let lastFlushTimeMs = -Infinity;
+  /** True after the task has relaunched the app in the background, until the user opens it. */
+  let isRecordingHeadless = false;
 
-export function createRecordingModule(_dependencies: RecordingDependencies): RecordingModule {
-  return { hydrate: async () => {}, receiveTaskFixes: async () => {} };
+  function requireTrack(): OpenTrack {
+    if (!track) throw new RecordingError('noTrip');
+    return track;
+  }
+
+  function publishStatus(openTrack: OpenTrack, status: RecordingStatus): void {
+    const statistics = completeStatistics(openTrack.getTotalsAt(clock.getTimeMs()));
+    state.setState({ status, tripId: openTrack.tripId, statistics });
+  }
+
+  async function writeChanges(openTrack: OpenTrack): Promise<void> {
+    await openTrack.flush();
+    const { status } = state.getState();
+    if (
+      (status === 'recording' || status === 'paused') &&
+      trips.findTrip(openTrack.tripId)?.status !== status
+    ) {
+      await trips.updateTrip(openTrack.tripId, { status });
+    }
+  }
+
+  /** Retries once, without a timer, as none runs in the background. */
+  async function flushWithRetry(): Promise<void> {
+    if (!track) return;
+    for (const writeStatus of ['ok', 'retried'] as const) {
+      try {
+        await writeChanges(track);
+        state.setState({ writeStatus });
+        return;
+      } catch (error) {
+        logError(error);
+        state.setState({ writeStatus: 'failing' });
+      }
+    }
+  }
+
+  const flushPoints = (): Promise<void> => enqueue(flushWithRetry);
+
+  function recordFix(fix: FilteredFix): void {
+    if (!track) return;
+    if (isRecordingHeadless && !track.isInSegment()) {
+      track.startSegment(Math.max(fix.timestampMs, track.getEndTimeMs() ?? 0));
+    }
+    if (!track.appendFix(fix, motion.getAttitude(fix.timestampMs))) return;
+    publishStatus(track, state.getState().status);
+    if (fix.timestampMs - lastFlushTimeMs < FLUSH_INTERVAL_MS) return;
+    lastFlushTimeMs = fix.timestampMs;
+    void flushPoints();
+  }
+
+  /** Ends the open segment, if any, and switches the task and the sensors off. */
+  async function haltRecording(): Promise<void> {
+    const { status } = state.getState();
+    // Nothing shows that a headless process went on receiving after its last fix.
+    track?.endSegment(isRecordingHeadless ? 0 : clock.getTimeMs());
+    isRecordingHeadless = false;
+    if (track) publishStatus(track, status === 'recording' ? 'paused' : status);
+    await inputs.stop();
+  }
+
+  /** Takes up the newest trip that was left open, or becomes idle. */
+  async function recoverOpenTrip(): Promise<void> {
+    track = null;
+    state.setState(IDLE_STATE);
+    const trip = trips.state.getState().trips.find(({ status }) => status !== 'saved');
+    if (!trip) return;
+    track = createOpenTrack(database, trip.id, await readTrackCheckpoint(database, trip.id));
+    isRecordingHeadless = trip.status === 'recording' && lifecycle.getVisibility() === 'background';
+    publishStatus(track, 'interrupted');
+  }
+
+  async function findStartPlaceName(openTrack: OpenTrack): Promise<string | null> {
+    const firstPoint = openTrack.getFirstPoint();
+    const placeList = firstPoint && (await services.mapAssets.readPlaceList().catch(logError));
+    return firstPoint && placeList ? findNearestPlaceName(placeList, firstPoint) : null;
+  }
+
+  async function startTrip(): Promise<string> {
+    if (track) throw new RecordingError('tripOpen');
+    await inputs.start();
+    const trip = createNewTrip(dependencies);
+    try {
+      await pendingOperations.createGroup(getTripRecordGroup(database, trip.id), () => trips.addTrip(trip));
+    } catch (error) {
+      await inputs.stop();
+      throw error;
+    }
+    track = createOpenTrack(database, trip.id, EMPTY_CHECKPOINT);
+    track.startSegment(Date.parse(trip.startedAt));
+    publishStatus(track, 'recording');
+    return trip.id;
+  }
+
+  async function resumeTrip(): Promise<void> {
+    const openTrack = requireTrack();
+    if (state.getState().status === 'recording') return;
+    await haltRecording();
+    await inputs.start();
+    openTrack.startSegment(clock.getTimeMs());
+    publishStatus(openTrack, 'recording');
+    await flushWithRetry();
+  }
+
+  async function saveTrip(name: string): Promise<string> {
+    const openTrack = requireTrack();
+    const { tripId } = openTrack;
+    if (!openTrack.getFirstPoint()) throw new RecordingError('noFix');
+    await haltRecording();
+    await openTrack.flush();
+    await trips.updateTrip(tripId, {
+      ...state.getState().statistics,
+      name: name.trim(),
+      status: 'saved',
+      endedAt: toIsoDateTime(openTrack.getEndTimeMs() ?? clock.getTimeMs()),
+      startPlaceName: await findStartPlaceName(openTrack),
+    });
+    await recoverOpenTrip().catch(logError);
+    return tripId;
+  }
+
+  async function discardTrip(): Promise<void> {
+    if (!track) return;
+    await haltRecording();
+    await trips.removeTrip(track.tripId);
+    await recoverOpenTrip().catch(logError);
+  }
+
+  gps.subscribeToFixes(({ filteredFixes }) => filteredFixes.forEach(recordFix));
+
+  lifecycle.subscribe((visibility) => {
+    void enqueue(async () => {
+      if (visibility === 'active' && isRecordingHeadless) await haltRecording();
+      await flushWithRetry();
+    });
+  });
+
+  return {
+    state,
+    hydrate: () =>
+      enqueue(async () => {
+        if (track) await haltRecording();
+        await recoverOpenTrip();
+        if (!isRecordingHeadless) await inputs.stop();
+      }),
+    startTrip: () => enqueue(startTrip),
+    pauseTrip: () =>
+      enqueue(async () => {
+        if (state.getState().status !== 'recording') return;
+        await haltRecording();
+        await flushWithRetry();
+      }),
+    resumeTrip: () => enqueue(resumeTrip),
+    async suggestTripName() {
+      const openTrack = requireTrack();
+      const trip = trips.findTrip(openTrack.tripId);
+      if (!trip) throw new RecordingError('noTrip');
+      return createDefaultTripName(
+        { ...trip, startPlaceName: await findStartPlaceName(openTrack) },
+        formatDate,
+      );
+    },
+    saveTrip: (name) => enqueue(() => saveTrip(name)),
+    discardTrip: () => enqueue(discardTrip),
+    flushPoints,
+    getElapsedS: () => track?.getTotalsAt(clock.getTimeMs()).durationS ?? 0,
+    getCurrentPosition() {
+      const reading = gps.getCurrentReading();
+      if (!track || !reading) return null;
+      const { timestampMs, lat, lon, speedMps } = reading;
+      return { timestampMs, lat, lon, speedMps, distanceM: state.getState().statistics.distanceM };
+    },
+    acquireRecorderLock: inputs.acquireLock,
+    async receiveTaskFixes(fixes) {
+      gps.receiveTaskFixes(fixes);
+      // Android destroys a headless runtime 2 s after its last event, with whatever it has buffered.
+      await (isRecordingHeadless ? flushPoints() : enqueue(() => {}));
+    },
+  };
 }
