@@ -1,0 +1,118 @@
+import { area, line } from 'd3-shape';
+import { Fragment, memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Line, Path } from 'react-native-svg';
+
+import { useTheme } from '../../theme/theme';
+import { AppText } from '../AppText';
+import {
+  DASH_PATTERNS,
+  PLOT_MARGIN,
+  Y_TICK_COUNT,
+  type ChartPoint,
+  type ChartScales,
+  type ChartSeries,
+} from './chartGeometry';
+
+const LINE_WIDTH = 2.5;
+const FILL_OPACITY = 0.14;
+const X_LABEL_WIDTH = 76;
+const LABEL_HEIGHT = 20;
+const LABEL_GAP = 6;
+
+export interface XAxis {
+  formatTick(x: number): string;
+  /** Returns at most `maxCount` ticks. The default is round numbers. */
+  selectTicks?(minX: number, maxX: number, maxCount: number): number[];
+}
+
+interface ChartPlotProps extends ChartScales {
+  series: readonly ChartSeries[];
+  xAxis: XAxis;
+  width: number;
+  height: number;
+}
+
+/** The axes and lines. Memoized, so that scrubbing does not rebuild the paths. */
+export const ChartPlot = memo(function ChartPlot(props: ChartPlotProps): ReactElement {
+  const { series, xAxis, xScale, yScale, width, height } = props;
+  const { colors } = useTheme();
+  const getX = ({ x }: ChartPoint): number => xScale(x);
+  const getY = ({ y }: ChartPoint): number => yScale(y);
+  const buildLinePath = line(getX, getY).digits(1);
+  const buildAreaPath = area(getX, yScale(0), getY).digits(1);
+
+  const [minX = 0, maxX = 0] = xScale.domain();
+  const maxXTickCount = Math.max(2, Math.floor((width - PLOT_MARGIN.left) / X_LABEL_WIDTH) + 1);
+  const xTicks = xAxis.selectTicks?.(minX, maxX, maxXTickCount) ?? xScale.ticks(maxXTickCount - 1);
+  const yTicks = yScale.ticks(Y_TICK_COUNT);
+  const formatYTick = yScale.tickFormat(Y_TICK_COUNT, '~f');
+
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg width={width} height={height}>
+        {yTicks.map((tick) => (
+          <Line
+            key={tick}
+            x1={PLOT_MARGIN.left}
+            x2={width - PLOT_MARGIN.right}
+            y1={yScale(tick)}
+            y2={yScale(tick)}
+            stroke={tick === 0 ? colors.outline : colors.border}
+          />
+        ))}
+        {series.map(({ lines, color = 'primary', dash = 'solid', isFilled }, index) => (
+          <Fragment key={index}>
+            {isFilled && (
+              <Path
+                d={lines.map((points) => buildAreaPath(points)).join('')}
+                fill={colors[color]}
+                fillOpacity={FILL_OPACITY}
+              />
+            )}
+            <Path
+              d={lines.map((points) => buildLinePath(points)).join('')}
+              fill="none"
+              stroke={colors[color]}
+              strokeWidth={LINE_WIDTH}
+              strokeDasharray={DASH_PATTERNS[dash]}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            />
+          </Fragment>
+        ))}
+      </Svg>
+      {yTicks.map((tick) => (
+        <View key={tick} style={[styles.yLabel, { top: yScale(tick) - LABEL_HEIGHT / 2 }]}>
+          <TickLabel text={formatYTick(tick)} />
+        </View>
+      ))}
+      {xTicks.map((tick) => (
+        <View key={tick} style={[styles.xLabel, { left: xScale(tick) - X_LABEL_WIDTH / 2 }]}>
+          <TickLabel text={xAxis.formatTick(tick)} />
+        </View>
+      ))}
+    </View>
+  );
+});
+
+/** The margins are fixed, so tick labels do not follow the font scale. The readout above the chart does. */
+function TickLabel({ text }: { text: string }): ReactElement {
+  return (
+    <AppText variant="tab" color="mutedText" allowFontScaling={false} numberOfLines={1}>
+      {text}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  yLabel: {
+    position: 'absolute',
+    left: -LABEL_GAP,
+    width: PLOT_MARGIN.left,
+    height: LABEL_HEIGHT,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+  xLabel: { position: 'absolute', bottom: 0, width: X_LABEL_WIDTH, alignItems: 'center' },
+});

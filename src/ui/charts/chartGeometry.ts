@@ -1,0 +1,86 @@
+import { bisector, extent, least, max, min } from 'd3-array';
+import { scaleLinear, type ScaleLinear } from 'd3-scale';
+
+import type { ColorRole } from '../../theme/palettes';
+
+export interface ChartPoint {
+  x: number;
+  y: number;
+}
+
+export const DASH_PATTERNS = { solid: undefined, dashed: [8, 7], dotted: [0.1, 6] };
+
+export interface ChartSeries {
+  /** Each line is sorted by x. Nothing connects two lines. */
+  lines: readonly (readonly ChartPoint[])[];
+  /** The default is `primary`. */
+  color?: ColorRole;
+  dash?: keyof typeof DASH_PATTERNS;
+  /** Tints the area between the line and zero. */
+  isFilled?: boolean;
+}
+
+export interface ChartMarker extends ChartPoint {
+  id: string;
+}
+
+export interface ChartScales {
+  xScale: ScaleLinear<number, number>;
+  yScale: ScaleLinear<number, number>;
+}
+
+/** Around the plot, in dp. It holds the tick labels. */
+export const PLOT_MARGIN = { top: 10, right: 10, bottom: 24, left: 34 };
+export const Y_TICK_COUNT = 3;
+
+/** The y axis always includes zero. A chart without extent on an axis gets an extent of 1. */
+export function createChartScales(
+  series: readonly ChartSeries[],
+  width: number,
+  height: number,
+): ChartScales {
+  const points = series.flatMap(({ lines }) => lines.flat());
+  const [minX = 0, maxX = 0] = extent(points, ({ x }) => x);
+  const minY = Math.min(0, min(points, ({ y }) => y) ?? 0);
+  const maxY = Math.max(0, max(points, ({ y }) => y) ?? 0);
+  return {
+    xScale: scaleLinear()
+      .domain([minX, maxX > minX ? maxX : minX + 1])
+      .range([PLOT_MARGIN.left, width - PLOT_MARGIN.right])
+      .clamp(true),
+    yScale: scaleLinear()
+      .domain([minY, maxY > minY ? maxY : 1])
+      .range([height - PLOT_MARGIN.bottom, PLOT_MARGIN.top])
+      .nice()
+      .clamp(true),
+  };
+}
+
+const xBisector = bisector((point: ChartPoint) => point.x);
+
+/** Returns the y of `series` at `x`, or null where none of its lines covers `x`. */
+export function interpolateSeries({ lines }: ChartSeries, x: number): number | null {
+  for (const line of lines) {
+    const endIndex = xBisector.left(line, x);
+    const start = line[endIndex - 1];
+    const end = line[endIndex];
+    if (end?.x === x) return end.y;
+    if (start && end) return start.y + ((end.y - start.y) * (x - start.x)) / (end.x - start.x);
+  }
+  return null;
+}
+
+/** Half of a touch target, in dp. */
+const MARKER_HIT_RADIUS = 24;
+
+/** Returns the marker closest to `tapPosition` (dp) within a touch target. */
+export function findMarkerAt(
+  markers: readonly ChartMarker[],
+  tapPosition: ChartPoint,
+  { xScale, yScale }: ChartScales,
+): ChartMarker | undefined {
+  const measureDistance = ({ x, y }: ChartMarker): number =>
+    Math.hypot(xScale(x) - tapPosition.x, yScale(y) - tapPosition.y);
+  const marker = least(markers, measureDistance);
+  return marker && measureDistance(marker) <= MARKER_HIT_RADIUS ? marker : undefined;
+}
