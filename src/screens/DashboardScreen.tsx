@@ -1,3 +1,25 @@
-export function DashboardScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { LandscapePanels, PortraitPanels } from '../features/gauges/DashboardPanels';
+import { GpsBadge } from '../features/gauges/GpsBadge';
+import { StartActions } from '../features/gauges/StartActions';
+import { useLiveSensors } from '../features/gauges/useLiveSensors';
+import { translate } from '../i18n/translate';
+import { ScreenLayout } from '../ui/ScreenLayout';
+import { useIsLandscape } from '../ui/useIsLandscape';
+
+export function DashboardScreen(): ReactElement {
+  useLiveSensors();
+  const isLandscape = useIsLandscape();
+  return (
+    <ScreenLayout
+      title={translate('common.tabs.Dashboard')}
+      headerAction={<GpsBadge />}
+      footer={!isLandscape && <StartActions />}
+      isScrollable={!isLandscape}
+      isFullWidth={isLandscape}
+    >
+      {isLandscape ? <LandscapePanels /> : <PortraitPanels />}
+    </ScreenLayout>
+  );
 }

@@ -1,1 +1,60 @@
-export const dashboard = {};
+export const dashboard = {
+  startTrip: 'Start Trip',
+  openTrip: 'Open Trip',
+  noSignal: 'no signal',
+  speedSummary: 'Speed %{value} %{unit}',
+  noSpeedSummary: 'Speed not available',
+  heading: 'Heading',
+  acceleration: 'Acceleration',
+  gps: {
+    good: 'GPS good · %{accuracyM} m',
+    fair: 'GPS fair · %{accuracyM} m',
+    poor: 'GPS poor · %{accuracyM} m',
+    searching: 'Finding GPS',
+    lost: 'No GPS fix',
+    off: 'GPS off',
+  },
+  attitude: {
+    roll: 'Roll',
+    pitch: 'Pitch',
+    level: 'level',
+    starboard: 'stbd',
+    port: 'port',
+    bowUp: 'bow up',
+    bowDown: 'bow down',
+    rollSummary: {
+      level: 'no roll',
+      starboard: 'rolled %{angleDeg}° to starboard',
+      port: 'rolled %{angleDeg}° to port',
+    },
+    pitchSummary: { level: 'no pitch', bowUp: 'bow up %{angleDeg}°', bowDown: 'bow down %{angleDeg}°' },
+    summary: 'Boat: %{roll}, %{pitch}',
+    noSummary: 'Boat: no roll or pitch reading',
+    notCalibrated: 'Not calibrated',
+    calibrate: 'Calibrate Level',
+    calibrated: 'Level calibrated. This position now reads 0°.',
+    noSensorTitle: 'No motion sensor',
+    noSensorMessage: 'This phone cannot measure roll and pitch. The other gauges use GPS.',
+  },
+  access: {
+    undetermined: {
+      title: 'Your gauges need your location',
+      message: 'Speed, heading and your route come from GPS. They stay on this phone unless you share them.',
+      action: 'Allow Location',
+    },
+    denied: {
+      title: 'Location is not allowed',
+      message: 'Wakereel needs it to show your speed and record trips. Allow location in Settings.',
+    },
+    approximate: {
+      title: 'Precise location is off',
+      message: 'An approximate position cannot measure speed. Turn on precise location in Settings.',
+    },
+    servicesOff: {
+      title: 'Location is switched off',
+      message: 'Switch on this phone’s location services to see your speed and record trips.',
+      action: 'Turn On Location',
+    },
+    failed: 'That did not work. Open the phone’s Settings and allow location for Wakereel there.',
+  },
+};
