@@ -1,4 +1,5 @@
 export const recording = {
+  notification: { title: 'Recording your trip', body: 'Open Wakereel to pause or stop.' },
   failure: {
     tripOpen: 'A trip is already under way. Stop it before you start another.',
     noTrip: 'This trip has already ended.',

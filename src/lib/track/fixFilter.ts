@@ -66,11 +66,12 @@ function isUnderWay(fixes: readonly RawFix[], accuracyM: number): boolean {
 /** Replaces each platform's marker of a missing value with null. Android's marker is 0, also a real value. */
 function clearMissingValues(fix: RawFix, receivedFixes: readonly RawFix[]): RawFix {
   const { speedMps, courseDeg, accuracyM } = fix;
-  const hasSpeed =
-    speedMps !== null &&
-    speedMps <= MAX_SPEED_MPS &&
-    (speedMps > 0 || (speedMps === 0 && !isUnderWay(receivedFixes, accuracyM)));
   const hasCourse = courseDeg !== null && courseDeg > 0 && courseDeg <= 360;
+  const isZeroMissing =
+    speedMps === 0 &&
+    (!hasCourse || receivedFixes.every((recent) => recent.speedMps === 0)) &&
+    isUnderWay(receivedFixes, accuracyM);
+  const hasSpeed = speedMps !== null && speedMps >= 0 && speedMps <= MAX_SPEED_MPS && !isZeroMissing;
   return { ...fix, speedMps: hasSpeed ? speedMps : null, courseDeg: hasCourse ? courseDeg % 360 : null };
 }
 

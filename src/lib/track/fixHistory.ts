@@ -13,12 +13,16 @@ export function computeIntervalS(start: TimedPosition, end: TimedPosition): numb
   return (end.timestampMs - start.timestampMs) / 1000;
 }
 
-/** Returns `history` with `fix` appended, cut to the last 5 s. The fix before `fix` always stays. */
+/** Returns `history` with `fix` appended, cut to the fewest fixes that span 5 s. A gap cuts it to `fix`. */
 export function appendToHistory<Fix extends TimedPosition>(history: readonly Fix[], fix: Fix): Fix[] {
+  const previous = history.at(-1);
+  if (!previous || computeIntervalS(previous, fix) > MAX_CONTINUOUS_INTERVAL_S) return [fix];
   const firstRecentIndex = history.findIndex(
-    ({ timestampMs }) => fix.timestampMs - timestampMs <= HISTORY_DURATION_MS,
+    ({ timestampMs }) => fix.timestampMs - timestampMs < HISTORY_DURATION_MS,
   );
-  return [...history.slice(firstRecentIndex === -1 ? history.length - 1 : firstRecentIndex), fix];
+  return firstRecentIndex === -1
+    ? [previous, fix]
+    : [...history.slice(Math.max(0, firstRecentIndex - 1)), fix];
 }
 
 export interface PathShape {

@@ -1,14 +1,14 @@
-import { computeDistanceM, type Coordinates } from '../geo/coordinates';
+import { computeDistanceM } from '../geo/coordinates';
 import { computeIntervalS, MAX_CONTINUOUS_INTERVAL_S } from './fixHistory';
 import type { SpeedSample } from './peakTracker';
 
 /** Below this, a receiver's speed is mostly noise, and only displacement counts. */
 const MIN_MOVING_SPEED_MPS = 0.5;
-/** Further than a boat swings at anchor or a position wanders. */
+/** Further than a boat swings at anchor. The error of the two positions comes on top of it. */
 const DRIFT_RADIUS_M = 30;
 
 interface Drift {
-  origin: Coordinates;
+  origin: SpeedSample;
   /** Null until the boat has left a first radius. From then on, the part of this leg that is counted. */
   countedM: number | null;
 }
@@ -25,10 +25,11 @@ export function createOdometer(distanceM: number, movingTimeS: number): Odometer
   return { distanceM, movingTimeS, previous: null, drift: null };
 }
 
-function advanceDrift(drift: Drift, position: Coordinates): { drift: Drift; stepM: number } {
+function advanceDrift(drift: Drift, position: SpeedSample): { drift: Drift; stepM: number } {
   const displacementM = computeDistanceM(drift.origin, position);
   const stepM = Math.max(0, displacementM - (drift.countedM ?? 0));
-  if (displacementM >= DRIFT_RADIUS_M) return { drift: { origin: position, countedM: 0 }, stepM };
+  const radiusM = DRIFT_RADIUS_M + drift.origin.accuracyM + position.accuracyM;
+  if (displacementM >= radiusM) return { drift: { origin: position, countedM: 0 }, stepM };
   if (drift.countedM === null) return { drift, stepM: 0 };
   return { drift: { origin: drift.origin, countedM: drift.countedM + stepM }, stepM };
 }

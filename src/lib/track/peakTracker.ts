@@ -14,6 +14,7 @@ const PATH_TOLERANCE_M = 3;
 
 export interface SpeedSample extends TimedPosition {
   speedMps: number;
+  accuracyM: number;
 }
 
 interface WindowSample extends SpeedSample {

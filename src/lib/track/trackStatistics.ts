@@ -77,7 +77,8 @@ export function accumulatePoint(
   const base = isSameSegment ? accumulator : createAccumulator(getTotals(accumulator));
   const recentPoints = appendToHistory(base.recentPoints, point);
   const speedMps = (isSpeedMeasured ? null : estimateSpeedMps(recentPoints)) ?? point.speedMps;
-  const sample = { timestampMs: point.timestampMs, lat: point.lat, lon: point.lon, speedMps };
+  const { timestampMs, lat, lon, accuracyM } = point;
+  const sample = { timestampMs, lat, lon, accuracyM, speedMps };
   return {
     durationS: base.durationS + (isSameSegment ? computeIntervalS(previous, point) : 0),
     pointCount: base.pointCount + 1,

@@ -110,7 +110,11 @@ export function createGpsModule({ services, motion }: GpsDependencies): GpsModul
 
   function reconcileWatcher(): Promise<void> {
     return enqueue(async () => {
-      const shouldWatch = consumers.size > 0 && state.getState().access === 'granted';
+      // iOS ends a watcher for good when Location is switched off, so each return to the app starts a new one.
+      const shouldWatch =
+        consumers.size > 0 &&
+        state.getState().access === 'granted' &&
+        lifecycle.getVisibility() !== 'background';
       if (shouldWatch) {
         stopWatcher ??= await location.watchFixes((fix) => receiveFixes([fix], true));
       } else {
@@ -131,6 +135,7 @@ export function createGpsModule({ services, motion }: GpsDependencies): GpsModul
   }
 
   lifecycle.subscribe((visibility) => {
+    void reconcileWatcher();
     if (visibility !== 'active') return;
     expireReading();
     void refreshAccess();
