@@ -35,11 +35,15 @@ export function getExportFormat(fileName: string): ExportFormat | null {
   return !fileName.startsWith('.') && (extension === 'zip' || extension === 'gpx') ? extension : null;
 }
 
-function convertToTitle(name: string): string {
+export function sanitizeFileName(name: string): string {
   // expo-file-system cannot address a name with a bracket, a caret or a lone surrogate.
   const addressableName = name.replace(/["[\]^\uD800-\uDFFF]/gu, '');
   // filenamify's own truncation needs Intl.Segmenter, which Hermes lacks.
-  let title = filenamify(addressableName, { replacement: '-', maxLength: Infinity });
+  return filenamify(addressableName, { replacement: '-', maxLength: Infinity });
+}
+
+function convertToTitle(name: string): string {
+  let title = sanitizeFileName(name);
   while (title.length > MAX_TITLE_LENGTH) title = truncateCharacters(title, countCharacters(title) - 1);
   return title;
 }

@@ -2,10 +2,10 @@ import XmlBuilder from 'fast-xml-builder';
 
 import type { Coordinates } from '../geo/coordinates';
 import { toIsoDateTime } from '../model/fields';
-import type { MediaNote } from '../model/mediaNote';
 import type { TrackPoint } from '../model/trackPoint';
 import type { Trip } from '../model/trip';
-import type { Waypoint } from '../model/waypoint';
+import type { WaypointEntry } from '../waypoints/waypointEntry';
+import type { TrackFormatter } from './trackFormatter';
 
 const GPX_START = `<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1" creator="Wakereel" xmlns="http://www.topografix.com/GPX/1/1"
@@ -39,38 +39,37 @@ function formatTrackPoint(point: TrackPoint): string {
   );
 }
 
-function formatWaypoint(waypoint: Waypoint, waypointNumber: number, notes: readonly MediaNote[]): string {
-  const texts = notes.flatMap(({ waypointId, text }) => (waypointId === waypoint.id && text !== null ? [text] : []));
+function formatWaypoint(waypoint: WaypointEntry): string {
+  const texts = waypoint.notes.flatMap(({ text }) => text ?? []);
   return formatElements({
     wpt: {
       '@lat': formatLatitude(waypoint),
       '@lon': formatLongitude(waypoint),
       time: waypoint.t,
-      name: waypoint.title || String(waypointNumber),
+      name: waypoint.title || String(waypoint.number),
       desc: texts.length > 0 ? texts.join('\n\n') : undefined,
     },
   });
 }
 
-/** Yields a GPX 1.1 document in pieces, one for each batch of points. `waypoints` and `notes` are in order. */
-export async function* formatGpx(
-  { trip, waypoints, notes }: { trip: Trip; waypoints: readonly Waypoint[]; notes: readonly MediaNote[] },
-  pointBatches: AsyncIterable<readonly TrackPoint[]>,
-): AsyncGenerator<string> {
-  yield GPX_START +
-    formatElements({ metadata: { name: trip.name, time: trip.startedAt } }) +
-    waypoints.map((waypoint, index) => formatWaypoint(waypoint, index + 1, notes)).join('') +
-    `<trk>\n${formatElements({ name: trip.name })}<trkseg>\n`;
-
-  let segmentIndex: number | undefined;
-  for await (const points of pointBatches) {
-    let text = '';
-    for (const point of points) {
-      if (segmentIndex !== undefined && point.segmentIndex !== segmentIndex) text += '</trkseg>\n<trkseg>\n';
-      segmentIndex = point.segmentIndex;
-      text += formatTrackPoint(point);
-    }
-    yield text;
-  }
-  yield '</trkseg>\n</trk>\n</gpx>\n';
+/** Formats a GPX 1.1 document with one track, and one track segment for each stretch between pauses. */
+export function createGpxFormatter(trip: Trip, waypoints: readonly WaypointEntry[]): TrackFormatter {
+  let segmentIndex: number | null = null;
+  return {
+    startText:
+      GPX_START +
+      formatElements({ metadata: { name: trip.name, time: trip.startedAt } }) +
+      waypoints.map(formatWaypoint).join('') +
+      `<trk>\n${formatElements({ name: trip.name })}<trkseg>\n`,
+    formatBatch(points) {
+      let text = '';
+      for (const point of points) {
+        if (segmentIndex !== null && point.segmentIndex !== segmentIndex) text += '</trkseg>\n<trkseg>\n';
+        segmentIndex = point.segmentIndex;
+        text += formatTrackPoint(point);
+      }
+      return text;
+    },
+    endText: '</trkseg>\n</trk>\n</gpx>\n',
+  };
 }

@@ -32,8 +32,7 @@ function convertParseErrors<Result>(parseText: () => Result): Result {
 
 /** Time rises within a segment. It may step back between segments, when the phone's clock was changed. */
 function checkPointOrder(previous: TrackPoint | undefined, point: TrackPoint): void {
-  if (!previous || point.segmentIndex > previous.segmentIndex) return;
-  if (point.segmentIndex < previous.segmentIndex || point.timestampMs < previous.timestampMs) {
+  if (previous?.segmentIndex === point.segmentIndex && point.timestampMs < previous.timestampMs) {
     throw new Error(`point at timestampMs ${point.timestampMs} is out of order`);
   }
 }

@@ -3,17 +3,21 @@ import * as z from 'zod';
 import { dateTimeSchema, latitudeSchema, longitudeSchema, toIsoDateTime } from '../model/fields';
 import type { TrackPoint } from '../model/trackPoint';
 
+/** Far above any reading, and small enough for the track's storage to encode. */
+const MAX_MAGNITUDE = 1e6;
+
+const magnitudeSchema = z.number().min(0).max(MAX_MAGNITUDE);
 const angleSchema = z.number().min(-180).max(180).nullable();
 
 const packagedPointSchema = z.object({
   t: dateTimeSchema,
-  segmentIndex: z.int().nonnegative(),
+  segmentIndex: z.int().min(0).max(MAX_MAGNITUDE),
   lat: latitudeSchema,
   lon: longitudeSchema,
-  speedMps: z.number().min(0).max(1000),
+  speedMps: magnitudeSchema,
   courseDeg: z.number().min(0).max(360).nullable(),
-  accuracyM: z.number().min(0).max(10_000),
-  accelG: z.number().min(-100).max(100),
+  accuracyM: magnitudeSchema,
+  accelG: z.number().min(-MAX_MAGNITUDE).max(MAX_MAGNITUDE),
   rollDeg: angleSchema,
   pitchDeg: angleSchema,
 });
