@@ -20,7 +20,6 @@ export const packages = {
   },
   export: {
     action: 'Export',
-    heading: 'Export',
     sheetTitle: { trip: 'Export trip', holeshot: 'Export holeshot' },
     choose: { trip: 'Export a trip', holeshot: 'Export a holeshot' },
     chooseHint: { trip: 'With its notes, or as a GPX track', holeshot: 'With every sample of the run' },
@@ -63,7 +62,8 @@ export const packages = {
       unnamed: 'In the folder that you chose',
     },
     choose: 'Choose folder',
-    change: 'Change',
+    change: 'Change folder',
+    showOlder: 'Show older files (%{count})',
     changeFailed: 'That folder could not be used. Choose another one.',
     emptyTitle: 'No files yet',
     empty: 'Files that you export, or copy here from a computer, appear in this list.',

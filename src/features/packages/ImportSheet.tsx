@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { translate } from '../../i18n/translate';
+import type { ImportResult } from '../../store/packages/importArchive';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Notice } from '../../ui/Notice';
+import { Sheet } from '../../ui/Sheet';
+import { describePackageError } from './describePackageError';
+import { IconSummary } from './IconSummary';
+import { TaskProgress } from './TaskProgress';
+import type { PackageImport } from './usePackageImport';
+
+function ImportSummary({ result }: { result: ImportResult }): ReactElement {
+  const { type, name, isCopy, missingMediaCount } = result;
+  return (
+    <>
+      <View role="alert">
+        <Card>
+          <IconSummary icon="check" tone="good" title={name} detail={translate(`packages.import.succeeded.${type}`)} />
+        </Card>
+      </View>
+      {isCopy && <Notice tone="info" icon="content-copy" message={translate('packages.import.copy')} />}
+      {missingMediaCount > 0 && (
+        <Notice
+          tone="fair"
+          icon="image-off-outline"
+          message={translate('packages.import.missingMedia', { count: missingMediaCount })}
+        />
+      )}
+    </>
+  );
+}
+
+export function ImportSheet({ packageImport }: { packageImport: PackageImport }): ReactElement {
+  const { state, fileName, isSheetOpen, closeSheet, handleSheetClosed } = packageImport;
+  return (
+    <Sheet
+      isOpen={isSheetOpen}
+      isDismissible={state.status !== 'running'}
+      title={translate('packages.import.sheetTitle')}
+      subtitle={fileName}
+      onClose={closeSheet}
+      onClosed={handleSheetClosed}
+      testID="import.sheet"
+    >
+      {state.status === 'running' && (
+        <TaskProgress
+          label={translate('packages.import.progress')}
+          fraction={state.fraction}
+          onCancel={packageImport.cancelImport}
+        />
+      )}
+      {state.status === 'succeeded' && (
+        <>
+          <ImportSummary result={state.result} />
+          <Button
+            label={translate(`packages.import.open.${state.result.type}`)}
+            variant="primary"
+            onPress={() => packageImport.openImported(state.result)}
+          />
+          <Button label={translate('common.done')} onPress={closeSheet} />
+        </>
+      )}
+      {state.status === 'failed' && (
+        <>
+          <Notice tone="poor" icon="alert-circle-outline" {...describePackageError(state.error, 'import')} />
+          <Button
+            label={translate('packages.import.chooseAnother')}
+            icon="folder-open-outline"
+            variant="primary"
+            onPress={packageImport.importPickedFile}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}
