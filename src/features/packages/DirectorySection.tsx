@@ -79,7 +79,11 @@ export function DirectorySection({ onImport }: Pick<FileListProps, 'onImport'>):
         {isChoosable ? (
           <Button label={translate('packages.directory.choose')} size="compact" onPress={chooseDirectory} />
         ) : (
-          <Button label={translate('common.retry')} size="compact" onPress={() => void packages.refreshDirectory()} />
+          <Button
+            label={translate('common.retry')}
+            size="compact"
+            onPress={() => void packages.refreshDirectory()}
+          />
         )}
       </DirectoryLocation>
       {directory.status === 'loading' && <LoadingPanel />}

@@ -73,7 +73,13 @@ function ExportSummary({ result, directoryView, onDone }: ExportSummaryProps): R
 }
 
 /** Opens when it mounts. Unmount it in `onClosed`. */
-export function ExportSheet({ subject, onClosed }: { subject: PackageSubject; onClosed: () => void }): ReactElement {
+export function ExportSheet({
+  subject,
+  onClosed,
+}: {
+  subject: PackageSubject;
+  onClosed: () => void;
+}): ReactElement {
   const { packages } = useRuntime();
   const [isOpen, setIsOpen] = useState(true);
   const [format, setFormat] = useState<ExportFormat>('zip');
@@ -101,7 +107,11 @@ export function ExportSheet({ subject, onClosed }: { subject: PackageSubject; on
       testID="export.sheet"
     >
       {state.status === 'running' && (
-        <TaskProgress label={translate('packages.export.progress')} fraction={state.fraction} onCancel={cancelTask} />
+        <TaskProgress
+          label={translate('packages.export.progress')}
+          fraction={state.fraction}
+          onCancel={cancelTask}
+        />
       )}
       {state.status === 'succeeded' && (
         <ExportSummary result={state.result} directoryView={directoryView} onDone={closeSheet} />
@@ -109,7 +119,11 @@ export function ExportSheet({ subject, onClosed }: { subject: PackageSubject; on
       {(state.status === 'idle' || state.status === 'failed') && (
         <>
           {state.status === 'failed' && directoryStatus !== 'unavailable' && (
-            <Notice tone="poor" icon="alert-circle-outline" {...describePackageError(state.error, 'export')} />
+            <Notice
+              tone="poor"
+              icon="alert-circle-outline"
+              {...describePackageError(state.error, 'export')}
+            />
           )}
           {subject.type === 'trip' ? (
             <FormatOptions tripId={subject.id} format={format} onChange={setFormat} />

@@ -31,7 +31,10 @@ function FormatOption({ title, tag, hint, isSelected, onSelect }: FormatOptionPr
       onPress={onSelect}
       style={[styles.option, isSelected && styles.selectedOption]}
     >
-      <Icon name={isSelected ? 'radiobox-marked' : 'radiobox-blank'} color={isSelected ? 'primary' : 'mutedText'} />
+      <Icon
+        name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+        color={isSelected ? 'primary' : 'mutedText'}
+      />
       <View style={styles.text}>
         <View style={styles.heading}>
           <AppText variant="bodyStrong">{title}</AppText>
@@ -56,13 +59,20 @@ interface FormatOptionsProps {
 export function FormatOptions({ tripId, format, onChange }: FormatOptionsProps): ReactElement {
   const { packages } = useRuntime();
   const [sizeBytes, setSizeBytes] = useState<number | null>(null);
-  useEffect(() => void packages.estimateTripPackageSize(tripId).then(setSizeBytes, logError), [packages, tripId]);
+  useEffect(
+    () => void packages.estimateTripPackageSize(tripId).then(setSizeBytes, logError),
+    [packages, tripId],
+  );
 
   return (
     <View role="radiogroup" aria-label={translate('packages.export.format')} style={useStyles().group}>
       <FormatOption
         title={translate('packages.export.package')}
-        tag={sizeBytes === null ? '.zip' : translate('packages.export.estimatedSize', { size: formatFileSize(sizeBytes) })}
+        tag={
+          sizeBytes === null
+            ? '.zip'
+            : translate('packages.export.estimatedSize', { size: formatFileSize(sizeBytes) })
+        }
         hint={translate('packages.export.packageHint.trip')}
         isSelected={format === 'zip'}
         onSelect={() => onChange('zip')}

@@ -18,7 +18,12 @@ function ImportSummary({ result }: { result: ImportResult }): ReactElement {
     <>
       <View role="alert">
         <Card>
-          <IconSummary icon="check" tone="good" title={name} detail={translate(`packages.import.succeeded.${type}`)} />
+          <IconSummary
+            icon="check"
+            tone="good"
+            title={name}
+            detail={translate(`packages.import.succeeded.${type}`)}
+          />
         </Card>
       </View>
       {isCopy && <Notice tone="info" icon="content-copy" message={translate('packages.import.copy')} />}

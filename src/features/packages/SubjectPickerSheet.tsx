@@ -70,7 +70,9 @@ export function SubjectPickerSheet({ type, onClosed }: SubjectPickerSheetProps):
         <Notice
           tone="info"
           icon={SUBJECT_ICONS[type]}
-          message={translate(entities.length === 0 ? `packages.export.noneSaved.${type}` : 'packages.export.noMatch')}
+          message={translate(
+            entities.length === 0 ? `packages.export.noneSaved.${type}` : 'packages.export.noMatch',
+          )}
         />
       ) : (
         <RowGroup>
@@ -87,7 +89,10 @@ export function SubjectPickerSheet({ type, onClosed }: SubjectPickerSheetProps):
       )}
       {matches.length > MAX_ROW_COUNT && (
         <AppText variant="caption" color="mutedText" isCentered>
-          {translate('packages.export.moreMatches', { shownCount: MAX_ROW_COUNT, totalCount: matches.length })}
+          {translate('packages.export.moreMatches', {
+            shownCount: MAX_ROW_COUNT,
+            totalCount: matches.length,
+          })}
         </AppText>
       )}
     </Sheet>

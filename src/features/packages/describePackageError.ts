@@ -4,7 +4,10 @@ import { PackageError } from '../../lib/package/packageError';
 import { MAX_ENTRY_COUNT, MAX_MANIFEST_BYTES, MAX_POINT_COUNT } from '../../lib/package/packageLimits';
 
 /** Words any rejection of an import or an export, apart from a cancellation. */
-export function describePackageError(error: unknown, task: 'import' | 'export'): { title: string; message: string } {
+export function describePackageError(
+  error: unknown,
+  task: 'import' | 'export',
+): { title: string; message: string } {
   if (!(error instanceof PackageError)) {
     return {
       title: translate(`packages.error.failed.title.${task}`),

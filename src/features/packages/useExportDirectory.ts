@@ -31,6 +31,7 @@ export function useExportDirectory(): ExportDirectoryView {
     if (isAppActive) void packages.refreshDirectory();
   }, [packages, isAppActive]);
 
-  const locationText = directory.status === 'ready' ? describeLocation(directory.displayPath, isChoosable) : null;
+  const locationText =
+    directory.status === 'ready' ? describeLocation(directory.displayPath, isChoosable) : null;
   return { directory, isChoosable, locationText };
 }

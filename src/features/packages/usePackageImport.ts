@@ -53,7 +53,8 @@ export function usePackageImport(): PackageImport {
       const destination = destinationRef.current;
       destinationRef.current = null;
       if (destination?.type === 'trip') navigation.navigate('TripDetail', { tripId: destination.id });
-      if (destination?.type === 'holeshot') navigation.navigate('HoleshotResult', { holeshotId: destination.id });
+      if (destination?.type === 'holeshot')
+        navigation.navigate('HoleshotResult', { holeshotId: destination.id });
     },
   };
 }

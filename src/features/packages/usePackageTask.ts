@@ -33,12 +33,17 @@ export function usePackageTask<Result>(): PackageTaskControls<Result> {
     );
   }
 
-  async function observeTask(runTask: (options: TaskOptions) => Promise<Result | null>): Promise<TaskState<Result>> {
+  async function observeTask(
+    runTask: (options: TaskOptions) => Promise<Result | null>,
+  ): Promise<TaskState<Result>> {
     const controller = new AbortController();
     const { signal } = controller;
     controllerRef.current = controller;
     try {
-      const result = await runTask({ signal, onProgress: (fraction) => signal.aborted || showProgress(fraction) });
+      const result = await runTask({
+        signal,
+        onProgress: (fraction) => signal.aborted || showProgress(fraction),
+      });
       return result === null ? { status: 'idle' } : { status: 'succeeded', result };
     } catch (error) {
       if (signal.aborted) return { status: 'idle' };

@@ -4,7 +4,8 @@ export const packages = {
   fileDetails: '%{size} · %{date}',
   import: {
     heading: 'Import a package',
-    description: 'Add a trip or holeshot from a .zip file that Wakereel exported. Nothing you have is replaced.',
+    description:
+      'Add a trip or holeshot from a .zip file that Wakereel exported. Nothing you have is replaced.',
     chooseFile: 'Choose file',
     chooseAnother: 'Choose another file',
     importFile: 'Import %{name}',
@@ -15,7 +16,8 @@ export const packages = {
     copy: 'You already had this one, so it was added as a separate copy.',
     missingMedia: {
       one: '1 photo, video or voice memo was missing from the file. Everything else was imported.',
-      other: '%{count} photos, videos or voice memos were missing from the file. Everything else was imported.',
+      other:
+        '%{count} photos, videos or voice memos were missing from the file. Everything else was imported.',
     },
   },
   export: {

@@ -38,7 +38,9 @@ export function readArchiveLayout(entries: readonly ArchiveEntry[]): ArchiveLayo
 
   const manifests = files.filter(({ segments }) => segments[segments.length - 1] === MANIFEST_FILE_NAME);
   const manifest = least(manifests, ({ segments }) => segments.length);
-  const candidateCount = manifests.filter(({ segments }) => segments.length === manifest?.segments.length).length;
+  const candidateCount = manifests.filter(
+    ({ segments }) => segments.length === manifest?.segments.length,
+  ).length;
   if (!manifest || candidateCount > 1) {
     throw new PackageError('unrecognised', `archive has ${candidateCount} outermost manifests, expected 1`);
   }

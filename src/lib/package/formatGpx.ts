@@ -17,7 +17,8 @@ const ILLEGAL_CHARACTER_PATTERN = /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\
 
 const builder = new XmlBuilder({ ignoreAttributes: false, attributeNamePrefix: '@', format: true });
 
-const formatElements = (elements: object): string => builder.build(elements).replace(ILLEGAL_CHARACTER_PATTERN, '');
+const formatElements = (elements: object): string =>
+  builder.build(elements).replace(ILLEGAL_CHARACTER_PATTERN, '');
 
 /** GPX takes no exponent, which `String(1e-7)` has. */
 const formatLatitude = ({ lat }: Coordinates): string => lat.toFixed(7);
@@ -31,7 +32,8 @@ function formatLongitude({ lon }: Coordinates): string {
 /** A point holds numbers only, so it needs no escaping. Speed and course use Garmin's extension. */
 function formatTrackPoint(point: TrackPoint): string {
   const speed = `<gpxtpx:speed>${point.speedMps.toFixed(2)}</gpxtpx:speed>`;
-  const course = point.courseDeg === null ? '' : `<gpxtpx:course>${point.courseDeg.toFixed(1)}</gpxtpx:course>`;
+  const course =
+    point.courseDeg === null ? '' : `<gpxtpx:course>${point.courseDeg.toFixed(1)}</gpxtpx:course>`;
   return (
     `<trkpt lat="${formatLatitude(point)}" lon="${formatLongitude(point)}">` +
     `<time>${toIsoDateTime(point.timestampMs)}</time>` +

@@ -4,7 +4,12 @@ import { formatPoints } from './packagedPoints';
 import type { TrackFormatter } from './trackFormatter';
 
 export function formatHoleshotManifest({ holeshot, samples }: HoleshotWithSamples): string {
-  const manifest: HoleshotManifest = { version: MANIFEST_VERSION, type: 'holeshot', entity: holeshot, samples };
+  const manifest: HoleshotManifest = {
+    version: MANIFEST_VERSION,
+    type: 'holeshot',
+    entity: holeshot,
+    samples,
+  };
   return `${JSON.stringify(manifest, null, 2)}\n`;
 }
 

@@ -29,7 +29,9 @@ const packagedNoteSchema = mediaNoteSchema
 export type PackagedNote = z.infer<typeof packagedNoteSchema>;
 
 export function listMediaPaths(notes: readonly PackagedNote[]): string[] {
-  return notes.flatMap(({ filePath, thumbnailPath }) => [filePath, thumbnailPath]).filter((path) => path !== null);
+  return notes
+    .flatMap(({ filePath, thumbnailPath }) => [filePath, thumbnailPath])
+    .filter((path) => path !== null);
 }
 
 /** File systems of computers ignore case and may decompose accents, so names are compared in this form. */
@@ -49,8 +51,14 @@ const tripHeaderSchema = z
     /** Empty, because the points are read and written in batches. */
     points: z.tuple([]),
   })
-  .refine(({ waypoints, notes }) => areUnique([...waypoints, ...notes].map(({ id }) => id)), 'ids must be unique')
-  .refine(({ notes }) => areUnique(listMediaPaths(notes).map(normalizeFileName)), 'media paths must be unique')
+  .refine(
+    ({ waypoints, notes }) => areUnique([...waypoints, ...notes].map(({ id }) => id)),
+    'ids must be unique',
+  )
+  .refine(
+    ({ notes }) => areUnique(listMediaPaths(notes).map(normalizeFileName)),
+    'media paths must be unique',
+  )
   .refine(({ waypoints, notes }) => {
     const waypointIds = new Set(waypoints.map(({ id }) => id));
     return notes.every(({ waypointId }) => waypointIds.has(waypointId));

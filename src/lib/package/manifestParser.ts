@@ -57,7 +57,9 @@ export function createManifestParser(): ManifestParser {
 
   function consumeHeader(): void {
     const match = POINTS_START_PATTERN.exec(pendingText);
-    const length = match ? match.index + match[0].length : Math.max(pendingText.length - MAX_PENDING_LENGTH, 0);
+    const length = match
+      ? match.index + match[0].length
+      : Math.max(pendingText.length - MAX_PENDING_LENGTH, 0);
     headerParts.push(takeText(length));
     if (match) section = 'points';
   }
@@ -70,7 +72,8 @@ export function createManifestParser(): ManifestParser {
     if (text === '') return;
 
     const isContinuation = points.length > 0;
-    if (isContinuation && !/^,\s*\{/.test(text)) throw new Error(`point ${points.length} must follow a comma`);
+    if (isContinuation && !/^,\s*\{/.test(text))
+      throw new Error(`point ${points.length} must follow a comma`);
     for (const point of parsePoints(isContinuation ? text.slice(1) : text)) {
       checkPointOrder(points[points.length - 1], point);
       points.push(point);

@@ -13,7 +13,11 @@ export class PackageError extends Error {
   /** The free space that the task needs, for `insufficientSpace`. */
   readonly requiredBytes: number;
 
-  constructor(code: PackageErrorCode, message: string, details?: { cause?: unknown; requiredBytes?: number }) {
+  constructor(
+    code: PackageErrorCode,
+    message: string,
+    details?: { cause?: unknown; requiredBytes?: number },
+  ) {
     super(message, { cause: details?.cause });
     this.code = code;
     this.requiredBytes = details?.requiredBytes ?? 0;

@@ -27,7 +27,8 @@ const packagedPointsSchema = z.array(packagedPointSchema);
 type PackagedPoint = z.infer<typeof packagedPointSchema>;
 
 function encodePoint(point: TrackPoint): PackagedPoint {
-  const { timestampMs, segmentIndex, lat, lon, speedMps, courseDeg, accuracyM, accelG, rollDeg, pitchDeg } = point;
+  const { timestampMs, segmentIndex, lat, lon, speedMps, courseDeg, accuracyM, accelG, rollDeg, pitchDeg } =
+    point;
   const t = toIsoDateTime(timestampMs);
   return { t, segmentIndex, lat, lon, speedMps, courseDeg, accuracyM, accelG, rollDeg, pitchDeg };
 }

@@ -3,7 +3,13 @@ import pLimit from 'p-limit';
 import { logError } from '../../lib/async/logError';
 import { throwIfCancelled, type TaskOptions } from '../../lib/async/task';
 import { TEMPORARY_DIRECTORY, type FilePath } from '../../lib/model/filePath';
-import { createExportFileName, getExportFormat, MIME_TYPES, sanitizeFileName, type ExportFormat } from '../../lib/package/fileNames';
+import {
+  createExportFileName,
+  getExportFormat,
+  MIME_TYPES,
+  sanitizeFileName,
+  type ExportFormat,
+} from '../../lib/package/fileNames';
 import { PackageError } from '../../lib/package/packageError';
 import type { DirectoryFile } from '../../services/exportDirectory';
 import { createDirectoryStore, type DirectoryStore } from './directoryStore';
@@ -49,7 +55,9 @@ export interface PackageModule extends DirectoryStore {
   importPackage(path: FilePath, options?: ImportOptions): Promise<ImportResult>;
   importDirectoryFile(file: DirectoryFile, options?: TaskOptions): Promise<ImportResult>;
   /** Opens the document picker, and calls `onPicked` as the import starts. Resolves to null if nothing is picked. */
-  importPickedFile(options: TaskOptions & { onPicked?: (fileName: string) => void }): Promise<ImportResult | null>;
+  importPickedFile(
+    options: TaskOptions & { onPicked?: (fileName: string) => void },
+  ): Promise<ImportResult | null>;
   shareFile(file: DirectoryFile): Promise<void>;
 }
 
@@ -60,10 +68,15 @@ export function createPackageModule(dependencies: PackageDependencies): PackageM
   // The archiver runs one call at a time, and two imports must not claim the same id.
   const enqueue = pLimit(1);
 
-  function runTask<Result>(options: TaskOptions, performTask: (task: PackageTask) => Promise<Result>): Promise<Result> {
+  function runTask<Result>(
+    options: TaskOptions,
+    performTask: (task: PackageTask) => Promise<Result>,
+  ): Promise<Result> {
     return enqueue(() => {
       throwIfCancelled(options.signal);
-      return runInWorkingDirectory(services, (workingDirectory) => performTask({ ...options, workingDirectory }));
+      return runInWorkingDirectory(services, (workingDirectory) =>
+        performTask({ ...options, workingDirectory }),
+      );
     });
   }
 
@@ -78,10 +91,19 @@ export function createPackageModule(dependencies: PackageDependencies): PackageM
     await exportDirectory.copyFile(file.uri, destination);
   }
 
-  async function exportFile({ type, id }: PackageSubject, format: ExportFormat, task: PackageTask): Promise<ExportResult> {
+  async function exportFile(
+    { type, id }: PackageSubject,
+    format: ExportFormat,
+    task: PackageTask,
+  ): Promise<ExportResult> {
     const directory = await listDirectory();
-    const entity = type === 'trip' ? getSavedTrip(dependencies, id) : (await holeshots.readHoleshot(id)).holeshot;
-    const fileName = createExportFileName(entity, format, directory.files.map(({ name }) => name));
+    const entity =
+      type === 'trip' ? getSavedTrip(dependencies, id) : (await holeshots.readHoleshot(id)).holeshot;
+    const fileName = createExportFileName(
+      entity,
+      format,
+      directory.files.map(({ name }) => name),
+    );
     const path: FilePath = `${task.workingDirectory}/${fileName}`;
     const writePackage = type === 'trip' ? writeTripPackage : writeHoleshotPackage;
     const omissions = await (format === 'gpx' ? writeTripGpx : writePackage)(dependencies, id, path, task);
@@ -115,7 +137,8 @@ export function createPackageModule(dependencies: PackageDependencies): PackageM
     hydrate: async () => directoryStore.state.setState({ status: 'loading' }, true),
     estimateTripPackageSize: (tripId) => estimateTripPackageSize(dependencies, tripId),
     buildTripPackage: (tripId, options = {}) => runTask(options, (task) => buildTripPackage(tripId, task)),
-    exportFile: (subject, format, options = {}) => runTask(options, (task) => exportFile(subject, format, task)),
+    exportFile: (subject, format, options = {}) =>
+      runTask(options, (task) => exportFile(subject, format, task)),
     importPackage,
     importDirectoryFile: (file, options) =>
       runInWorkingDirectory(services, async (directory) => {

@@ -27,7 +27,10 @@ function compareFiles(a: DirectoryFile, b: DirectoryFile): number {
   return descending(a.modifiedAtMs ?? 0, b.modifiedAtMs ?? 0) || ascending(a.name, b.name);
 }
 
-export function createDirectoryStore({ services: { exportDirectory }, database }: StoreContext): DirectoryStore {
+export function createDirectoryStore({
+  services: { exportDirectory },
+  database,
+}: StoreContext): DirectoryStore {
   const collection = createCollection(database, 'exportDirectory', z.object({ uri: z.string() }));
   const state = createStore<DirectoryState>(() => ({ status: 'loading' }));
 
@@ -41,7 +44,12 @@ export function createDirectoryStore({ services: { exportDirectory }, database }
     if (uri === null) return { status: 'unchosen' };
     const listing = await exportDirectory.listDirectory(uri);
     if (listing === null) return { status: 'unavailable' };
-    return { status: 'ready', uri, displayPath: listing.displayPath, files: listing.files.sort(compareFiles) };
+    return {
+      status: 'ready',
+      uri,
+      displayPath: listing.displayPath,
+      files: listing.files.sort(compareFiles),
+    };
   }
 
   async function refreshDirectory(): Promise<DirectoryState> {

@@ -5,7 +5,12 @@ import type { MediaNote } from '../../lib/model/mediaNote';
 import type { Trip } from '../../lib/model/trip';
 import { waypointSchema } from '../../lib/model/waypoint';
 import { selectMediaExtension } from '../../lib/package/fileNames';
-import { MANIFEST_VERSION, packagedTripSchema, type PackagedNote, type TripHeader } from '../../lib/package/manifest';
+import {
+  MANIFEST_VERSION,
+  packagedTripSchema,
+  type PackagedNote,
+  type TripHeader,
+} from '../../lib/package/manifest';
 import type { PackageDependencies } from './packageContext';
 
 interface MediaFile {
@@ -29,7 +34,10 @@ export function getSavedTrip({ trips }: PackageDependencies, tripId: string): Tr
   return trip;
 }
 
-export async function collectPackageContent(dependencies: PackageDependencies, trip: Trip): Promise<PackageContent> {
+export async function collectPackageContent(
+  dependencies: PackageDependencies,
+  trip: Trip,
+): Promise<PackageContent> {
   const mediaFiles: MediaFile[] = [];
 
   /** Returns null when the file is missing. */

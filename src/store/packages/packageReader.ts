@@ -50,13 +50,21 @@ export async function openPackage(
     for (const { entry, destination } of targets) {
       const sizeBytes = await files.getSizeBytes(destination);
       if (sizeBytes !== entry.sizeBytes) {
-        throw new PackageError('unrecognised', `${entry.name} has ${sizeBytes} bytes but declares ${entry.sizeBytes}`);
+        throw new PackageError(
+          'unrecognised',
+          `${entry.name} has ${sizeBytes} bytes but declares ${entry.sizeBytes}`,
+        );
       }
     }
   }
 
   return {
-    manifestFraction: manifestEntry.sizeBytes / Math.max(sum(entries, ({ sizeBytes }) => sizeBytes), 1),
+    manifestFraction:
+      manifestEntry.sizeBytes /
+      Math.max(
+        sum(entries, ({ sizeBytes }) => sizeBytes),
+        1,
+      ),
 
     async readManifest({ onProgress, signal }) {
       const destination: FilePath = `${stagingDirectory}/${MANIFEST_FILE_NAME}`;
@@ -83,7 +91,10 @@ export async function openPackage(
       });
       await extractEntries(targets, options);
       return new Map(
-        targets.map(({ packagePath, entry, destination }) => [packagePath, { path: destination, sizeBytes: entry.sizeBytes }]),
+        targets.map(({ packagePath, entry, destination }) => [
+          packagePath,
+          { path: destination, sizeBytes: entry.sizeBytes },
+        ]),
       );
     },
   };

@@ -19,7 +19,10 @@ import type { StagedFile } from './packageReader';
 const POINTS_PER_WRITE = 32 * MAX_POINTS_PER_CHUNK;
 
 /** An unreadable trip, and what is left of an unfinished deletion, also hold their id. */
-export async function isTripIdInUse({ database, services }: PackageDependencies, tripId: string): Promise<boolean> {
+export async function isTripIdInUse(
+  { database, services }: PackageDependencies,
+  tripId: string,
+): Promise<boolean> {
   return (
     getTripCollection(database).listIds().includes(tripId) ||
     database.listKeys(getTripKeyPrefix(tripId)).length > 0 ||
@@ -34,7 +37,11 @@ export function replaceIds(manifest: TripManifest, createId: () => string): Trip
     ...manifest,
     entity: { ...manifest.entity, id: createId() },
     waypoints: manifest.waypoints.map((waypoint) => ({ ...waypoint, id: getWaypointId(waypoint.id) })),
-    notes: manifest.notes.map((note) => ({ ...note, id: createId(), waypointId: getWaypointId(note.waypointId) })),
+    notes: manifest.notes.map((note) => ({
+      ...note,
+      id: createId(),
+      waypointId: getWaypointId(note.waypointId),
+    })),
   };
 }
 

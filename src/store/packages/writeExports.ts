@@ -1,4 +1,9 @@
-import { createCheckpoint, createStepOptions, throwIfCancelled, type TaskOptions } from '../../lib/async/task';
+import {
+  createCheckpoint,
+  createStepOptions,
+  throwIfCancelled,
+  type TaskOptions,
+} from '../../lib/async/task';
 import type { FilePath } from '../../lib/model/filePath';
 import type { Trip } from '../../lib/model/trip';
 import { createGpxFormatter } from '../../lib/package/formatGpx';
@@ -25,7 +30,10 @@ export interface Omissions {
   unreadableRecordCount: number;
 }
 
-export async function estimateTripPackageSize(dependencies: PackageDependencies, tripId: string): Promise<number> {
+export async function estimateTripPackageSize(
+  dependencies: PackageDependencies,
+  tripId: string,
+): Promise<number> {
   const trip = getSavedTrip(dependencies, tripId);
   const { header, mediaBytes } = await collectPackageContent(dependencies, trip);
   return mediaBytes + JSON.stringify(header).length + trip.pointCount * COMPRESSED_BYTES_PER_POINT;
@@ -60,10 +68,16 @@ export async function writeTripPackage(
   const { services } = dependencies;
   const trip = getSavedTrip(dependencies, tripId);
   checkPointCount(trip.pointCount);
-  const { header, mediaFiles, mediaBytes, missingMediaCount } = await collectPackageContent(dependencies, trip);
+  const { header, mediaFiles, mediaBytes, missingMediaCount } = await collectPackageContent(
+    dependencies,
+    trip,
+  );
   checkEntryCount(Math.max(mediaFiles.length + 1, header.waypoints.length, header.notes.length));
   // The staged files and their archive exist at the same time.
-  checkFreeSpace(services, 2 * mediaBytes + trip.pointCount * (MANIFEST_BYTES_PER_POINT + COMPRESSED_BYTES_PER_POINT));
+  checkFreeSpace(
+    services,
+    2 * mediaBytes + trip.pointCount * (MANIFEST_BYTES_PER_POINT + COMPRESSED_BYTES_PER_POINT),
+  );
 
   const stagingDirectory: FilePath = `${task.workingDirectory}/staging`;
   const manifestPath: FilePath = `${stagingDirectory}/${MANIFEST_FILE_NAME}`;
@@ -84,7 +98,11 @@ export async function writeTripPackage(
     await services.files.copy(source, `${stagingDirectory}/${packagePath}`);
     copyOptions.onProgress?.((index + 1) / mediaFiles.length);
   }
-  await services.archiver.createArchive(stagingDirectory, destination, createStepOptions(mediaOptions, 0.2, 1));
+  await services.archiver.createArchive(
+    stagingDirectory,
+    destination,
+    createStepOptions(mediaOptions, 0.2, 1),
+  );
   // Frees the space that Android needs to copy the archive into the export directory.
   await services.files.remove(stagingDirectory);
   return { missingMediaCount, unreadableRecordCount };
@@ -100,7 +118,11 @@ export async function writeTripGpx(
   // Android copies the finished file into the export directory.
   checkFreeSpace(dependencies.services, 2 * trip.pointCount * GPX_BYTES_PER_POINT);
   const formatter = createGpxFormatter(trip, await dependencies.waypoints.loadWaypoints(tripId));
-  const { unreadableRecordCount } = await writeTrackDocument(dependencies, { trip, formatter, path: destination }, task);
+  const { unreadableRecordCount } = await writeTrackDocument(
+    dependencies,
+    { trip, formatter, path: destination },
+    task,
+  );
   return { missingMediaCount: 0, unreadableRecordCount };
 }
 

@@ -17,11 +17,16 @@ const toNativePath = ({ uri }: File | Directory): string =>
 const getBaseName = (name: string): string | undefined => splitEntryName(name).pop();
 
 function listFilesRecursively(directory: Directory): File[] {
-  return directory.list().flatMap((entry) => (entry instanceof Directory ? listFilesRecursively(entry) : [entry]));
+  return directory
+    .list()
+    .flatMap((entry) => (entry instanceof Directory ? listFilesRecursively(entry) : [entry]));
 }
 
 /** The library's own `signal` option rejects while native code is still writing, so it is not used. */
-async function runNativeTask(startTask: () => Promise<unknown>, { onProgress, signal }: TaskOptions): Promise<void> {
+async function runNativeTask(
+  startTask: () => Promise<unknown>,
+  { onProgress, signal }: TaskOptions,
+): Promise<void> {
   throwIfCancelled(signal);
   const cancelTask = (): void => void cancel().catch(logError);
   const subscription = subscribe(({ progress }) => onProgress?.(progress));
@@ -48,9 +53,14 @@ export const deviceArchiver: Archiver = {
     const directory = resolveDirectory(EXTRACTION_DIRECTORY);
     const entries = extractions.map(({ entryName }) => entryName);
     try {
-      await runNativeTask(() => unzip(toNativePath(resolveFile(archive)), toNativePath(directory), { entries }), options);
+      await runNativeTask(
+        () => unzip(toNativePath(resolveFile(archive)), toNativePath(directory), { entries }),
+        options,
+      );
       // The platforms place an entry with backslashes or accents differently, so each is found by its base name.
-      const filesByName = new Map(listFilesRecursively(directory).map((file) => [getBaseName(file.name), file]));
+      const filesByName = new Map(
+        listFilesRecursively(directory).map((file) => [getBaseName(file.name), file]),
+      );
       for (const { entryName, destination } of extractions) {
         const file = filesByName.get(getBaseName(entryName));
         if (!file) throw new Error(`entry ${entryName} was not extracted`);
