@@ -4,8 +4,8 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
+import { createContext, useCallback, useEffect, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { translate } from '../i18n/translate';
@@ -13,6 +13,7 @@ import { MAX_CONTENT_WIDTH, RADIUS, SPACE } from '../theme/metrics';
 import { createThemedStyles } from '../theme/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useSheetPresentation } from './useSheetPresentation';
 
 const MAX_HEIGHT_FRACTION = 0.9;
 
@@ -44,20 +45,9 @@ export function Sheet({
   testID,
 }: SheetProps): ReactElement {
   const styles = useStyles();
-  const modalRef = useRef<BottomSheetModal>(null);
-  const isPresentedRef = useRef(false);
+  const presentationProps = useSheetPresentation(isOpen, onClose, onClosed);
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-
-  useEffect(() => {
-    if (isOpen) {
-      isPresentedRef.current = true;
-      modalRef.current?.present();
-    } else if (isPresentedRef.current) {
-      Keyboard.dismiss();
-      modalRef.current?.dismiss();
-    }
-  }, [isOpen]);
 
   useEffect(() => {
     if (!isOpen) return;
@@ -67,12 +57,6 @@ export function Sheet({
     });
     return () => subscription.remove();
   }, [isOpen, isDismissible, onClose]);
-
-  function handleDismiss(): void {
-    isPresentedRef.current = false;
-    if (isOpen) onClose();
-    onClosed?.();
-  }
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
@@ -89,11 +73,10 @@ export function Sheet({
 
   return (
     <BottomSheetModal
-      ref={modalRef}
+      {...presentationProps}
       // An accessible container would hide its children from VoiceOver.
       accessible={false}
       stackBehavior="push"
-      onDismiss={handleDismiss}
       enablePanDownToClose={isDismissible}
       // Dragging the content would compete with the hold and scrub gestures inside it.
       enableContentPanningGesture={false}

@@ -7,7 +7,7 @@ export function BottomSheetModalProvider({ children }) {
 }
 
 /** Unlike the library's own mock, it renders nothing while closed and reports the dismissal. */
-export function BottomSheetModal({ ref, onDismiss, children }) {
+export function BottomSheetModal({ ref, onChange, onDismiss, children }) {
   const [isPresented, setIsPresented] = useState(false);
   const wasPresentedRef = useRef(false);
   useImperativeHandle(ref, () => ({
@@ -15,6 +15,7 @@ export function BottomSheetModal({ ref, onDismiss, children }) {
     dismiss: () => setIsPresented(false),
   }));
   useEffect(() => {
+    if (!wasPresentedRef.current && isPresented) onChange(0);
     if (wasPresentedRef.current && !isPresented) onDismiss();
     wasPresentedRef.current = isPresented;
   });
