@@ -13,7 +13,8 @@ const SELECTED_PIN_SCALE = 1.25;
 /** The tip is at the origin, and the center of the head is PIN_HEAD_HEIGHT above it. */
 const PIN_PATH = 'M0 -1C-4 -8 -14.5 -14.5 -14.5 -24a14.5 14.5 0 1 1 29 0C14.5 -14.5 4 -8 0 -1Z';
 const PIN_HEAD_HEIGHT = 24;
-const HULL_PATH = 'M0 -17C7 -10 9.5 -2 9 6L8 14H-8L-9 6C-9.5 -2 -7 -10 0 -17Z';
+/** Centered on the origin, bow up. */
+export const HULL_PATH = 'M0 -17C7 -10 9.5 -2 9 6L8 14H-8L-9 6C-9.5 -2 -7 -10 0 -17Z';
 
 /** Keeps its size when selected, because iOS removes and adds a marker again when its frame changes. */
 export function PinSymbol({ number, isSelected }: { number: number; isSelected: boolean }): ReactElement {

@@ -109,8 +109,8 @@ export function TripSpeedChart({
       <Notice
         tone="poor"
         icon="alert-circle-outline"
-        title={translate('trips.routeFailed.title')}
-        message={translate('trips.routeFailed.message')}
+        title={translate('trips.routeFailed')}
+        message={translate('trips.loadFailedHint')}
       >
         <Button label={translate('common.retry')} size="compact" onPress={overview.retry} />
       </Notice>

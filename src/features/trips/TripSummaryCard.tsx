@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useNoteCount } from '../../hooks/useNoteCount';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -12,16 +12,14 @@ import { Card } from '../../ui/Card';
 import { RouteThumbnail } from './RouteThumbnail';
 import { TripFigures } from './TripFigures';
 import { describeTripDate } from './tripText';
+import { useIsNarrow } from './useIsNarrow';
 
 const THUMBNAIL_SIZE = { regular: 84, narrow: 64 };
-/** Below this window width, divided by the font scale, the figures move under the thumbnail. */
-const MIN_REGULAR_WIDTH = 360;
 
 export function TripSummaryCard({ trip }: { trip: Trip }): ReactElement {
   const { formatDate } = useRuntime();
   const noteCount = useNoteCount(trip.id);
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_REGULAR_WIDTH;
+  const isNarrow = useIsNarrow();
 
   return (
     <Card style={styles.card}>
