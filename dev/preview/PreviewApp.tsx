@@ -7,7 +7,6 @@ import { AppRoot } from '../../src/shell/AppRoot';
 import type { NativeViews } from '../../src/ui/nativeViews';
 import { PreviewCaptureOverlay } from '../standIns/capture/PreviewCaptureOverlay';
 import { PreviewMapSurface } from '../standIns/map/PreviewMapSurface';
-import { PreviewPackageOverlay } from '../standIns/package/PreviewPackageOverlay';
 import { PreviewCastButton } from '../standIns/playback/PreviewCastButton';
 import type { PreviewLaunch } from './launchPreview';
 
@@ -36,7 +35,6 @@ export function PreviewApp({ launch }: { launch: Promise<PreviewLaunch> }): Reac
       <SafeAreaInsetsContext value={selectInsets(width, height)}>
         <AppRoot {...use(launch)} nativeViews={previewViews} />
         <PreviewCaptureOverlay />
-        <PreviewPackageOverlay />
       </SafeAreaInsetsContext>
     </SafeAreaFrameContext>
   );

@@ -48,7 +48,7 @@ export const deviceFileStore: FileStore = {
   move: async (source, destination) => resolveFile(source).move(prepareDestination(destination)),
   copy: async (source, destination) => resolveFile(source).copy(prepareDestination(destination)),
   async remove(path) {
-    const { exists, isDirectory } = Paths.info(resolveFile(path).uri);
+    const { exists, isDirectory } = Paths.info(Paths.join(...splitPath(path)));
     if (exists) (isDirectory ? resolveDirectory(path) : resolveFile(path)).delete();
   },
   getAvailableBytes: () => Paths.availableDiskSpace,

@@ -4,11 +4,12 @@ import type { KeyValueStore } from '../keyValueStore';
 
 export const deviceKeyValueStore: KeyValueStore = {
   getAllKeys: () => AsyncStorage.getAllKeys(),
+  // The native module rejects an empty batch.
   async getValues(keys) {
+    if (keys.length === 0) return [];
     const valuesByKey = new Map(await AsyncStorage.multiGet(keys));
     return keys.map((key) => valuesByKey.get(key) ?? null);
   },
-  // AsyncStorage rejects an empty batch.
   async setValues(entries) {
     if (entries.length > 0) await AsyncStorage.multiSet(entries);
   },

@@ -1,3 +1,0 @@
-export function PreviewPackageOverlay(): null {
-  return null;
-}
