@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../../hooks/useRuntime';
 import { translate } from '../../i18n/translate';
-import { clampValue } from '../../lib/math/clamp';
 import { SPACE } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
 import { AppText } from '../../ui/AppText';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
@@ -14,25 +14,25 @@ import { Figure } from '../../ui/Figure';
 import { useToast } from '../../ui/ToastHost';
 import { useFailureToast } from '../../ui/useFailureToast';
 import { getPitchDirection, getRollDirection } from './attitudeText';
-import { BoatDrawing } from './boat/BoatDrawing';
+import { getSeaColors } from './boat/materials';
 import { BoatView } from './BoatView';
 import { useAttitudeAngle } from './useAttitudeAngle';
+import { useFigureScale } from './gaugeSizes';
 
-/** Fixed, so that a changing figure never resizes the canvas. */
-const READOUT_WIDTH = 132;
-const MAX_READOUT_SCALE = 1.3;
-
+/** `width` holds the longest figure, so that the row keeps its layout as the readings change. */
 const AXES = {
-  rollDeg: { labelKey: 'dashboard.attitude.roll', getDirection: getRollDirection },
-  pitchDeg: { labelKey: 'dashboard.attitude.pitch', getDirection: getPitchDirection },
+  rollDeg: { labelKey: 'dashboard.attitude.roll', getDirection: getRollDirection, width: 72 },
+  pitchDeg: { labelKey: 'dashboard.attitude.pitch', getDirection: getPitchDirection, width: 104 },
 } as const;
 
 function AngleFigure({ axis }: { axis: keyof typeof AXES }): ReactElement {
-  const { labelKey, getDirection } = AXES[axis];
+  const { labelKey, getDirection, width } = AXES[axis];
   const angleDeg = useAttitudeAngle(axis);
+  const figureScale = useFigureScale();
   return (
     <Figure
       testID={`gauges.${axis}`}
+      style={{ flexGrow: 1, flexBasis: width * figureScale }}
       label={translate(labelKey)}
       value={angleDeg === null ? translate('common.noValue') : `${Math.abs(angleDeg)}°`}
       unit={angleDeg === null ? undefined : translate(`dashboard.attitude.${getDirection(angleDeg)}`)}
@@ -60,55 +60,59 @@ function CalibrateButton(): ReactElement {
 
 function CalibrationTag(): ReactElement | null {
   const isLevelEstimated = useStore(useRuntime().motion.state, (state) => state.isLevelEstimated);
-  return isLevelEstimated ? (
-    <Badge tone="fair" label={translate('dashboard.attitude.notCalibrated')} />
-  ) : null;
+  if (!isLevelEstimated) return null;
+  return (
+    <View style={styles.tag}>
+      <Badge tone="fair" label={translate('dashboard.attitude.notCalibrated')} />
+    </View>
+  );
+}
+
+function MissingSensorNote(): ReactElement {
+  return (
+    <View style={styles.note}>
+      <AppText variant="bodyStrong">{translate('dashboard.attitude.noSensorTitle')}</AppText>
+      <AppText variant="caption" color="mutedText">
+        {translate('dashboard.attitude.noSensorMessage')}
+      </AppText>
+    </View>
+  );
 }
 
 export function AttitudeCard({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
   const isAvailable = useStore(useRuntime().motion.state, (state) => state.isAvailable);
-  const { fontScale } = useWindowDimensions();
-  const readoutStyle = [
-    styles.readout,
-    { width: READOUT_WIDTH * clampValue(fontScale, 1, MAX_READOUT_SCALE) },
-  ];
-
-  if (!isAvailable) {
-    return (
-      <Card style={[styles.card, style]}>
-        <View aria-hidden style={styles.boat}>
-          <View style={StyleSheet.absoluteFill}>
-            <BoatDrawing rollDeg={0} pitchDeg={0} />
-          </View>
-        </View>
-        <View style={readoutStyle}>
-          <AppText variant="bodyStrong">{translate('dashboard.attitude.noSensorTitle')}</AppText>
-          <AppText variant="caption" color="mutedText">
-            {translate('dashboard.attitude.noSensorMessage')}
-          </AppText>
-        </View>
-      </Card>
-    );
-  }
-
+  const { sky } = getSeaColors(useTheme().isDark);
   return (
     <Card style={[styles.card, style]}>
-      <View style={styles.boat}>
+      <View style={[styles.picture, { backgroundColor: sky }]}>
         <BoatView />
         <CalibrationTag />
       </View>
-      <View style={readoutStyle}>
-        <AngleFigure axis="rollDeg" />
-        <AngleFigure axis="pitchDeg" />
-        <CalibrateButton />
-      </View>
+      {isAvailable ? (
+        <View style={styles.readout}>
+          <AngleFigure axis="rollDeg" />
+          <AngleFigure axis="pitchDeg" />
+          <CalibrateButton />
+        </View>
+      ) : (
+        <MissingSensorNote />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', padding: SPACE.sm, paddingRight: SPACE.md, gap: SPACE.sm },
-  boat: { flex: 1, minHeight: 140, alignItems: 'flex-start' },
-  readout: { justifyContent: 'center', gap: SPACE.xs, paddingVertical: SPACE.xs },
-  calibrateButton: { paddingHorizontal: SPACE.xs },
+  card: { padding: 0, gap: 0, overflow: 'hidden' },
+  picture: { flexGrow: 1, minHeight: 104 },
+  tag: { position: 'absolute', top: SPACE.sm, left: SPACE.sm },
+  readout: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    padding: SPACE.sm,
+    paddingLeft: SPACE.md,
+  },
+  calibrateButton: { flexGrow: 1, paddingHorizontal: SPACE.sm },
+  note: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
 });

@@ -1,28 +1,26 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { clampValue } from '../../lib/math/clamp';
 import { SPACE } from '../../theme/metrics';
-import { getMaxFontScale } from '../../theme/textStyles';
 import { Card } from '../../ui/Card';
 import { Compass } from './Compass';
 import { AccelerationFigure, HeadingFigure } from './LiveFigures';
-import { useControlSize } from './useControlSize';
+import { useControlSize, useFigureScale } from './gaugeSizes';
 
 /** The widths hold the longest figures, so that the tiles do not resize as readings change. */
 const SIZES = {
   regular: {
     variant: 'figureMd',
-    compassSize: 52,
-    headingWidth: 204,
-    accelerationWidth: 124,
+    compassSize: 48,
+    headingWidth: 212,
+    accelerationWidth: 120,
     padding: SPACE.md,
   },
   compact: {
     variant: 'figureSm',
-    compassSize: 36,
-    headingWidth: 162,
-    accelerationWidth: 116,
+    compassSize: 34,
+    headingWidth: 168,
+    accelerationWidth: 112,
     padding: SPACE.sm,
   },
 } as const;
@@ -30,7 +28,7 @@ const SIZES = {
 /** The tiles stack when enlarged text no longer fits in one row. */
 export function CourseTiles(): ReactElement {
   const { variant, compassSize, headingWidth, accelerationWidth, padding } = SIZES[useControlSize()];
-  const figureScale = clampValue(useWindowDimensions().fontScale, 1, getMaxFontScale(variant));
+  const figureScale = useFigureScale();
   return (
     <View style={styles.row}>
       <Card style={[styles.tile, { flexBasis: headingWidth * figureScale, paddingHorizontal: padding }]}>

@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
   column: { flexGrow: 1, gap: SPACE.sm },
   row: { flex: 1, flexDirection: 'row', gap: SPACE.lg, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
   half: { flex: 1, gap: SPACE.sm },
-  portraitDial: { flexGrow: 1.6, marginBottom: SPACE.xs },
+  portraitDial: { flexGrow: 1.6, flexBasis: 160, marginBottom: SPACE.xs },
   landscapeDial: { flex: 1, minHeight: 0 },
   card: { flexGrow: 1 },
 });

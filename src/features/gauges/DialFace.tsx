@@ -14,8 +14,8 @@ const CENTER = DIAL_SIZE.width / 2;
 const ARC_RADIUS = 151;
 const ARC_WIDTH = 16;
 const TICK_RADIUS = 136;
-const LABEL_RADIUS = 110;
-const LABEL_FONT_SIZE = 16;
+const LABEL_RADIUS = 111;
+const LABEL_FONT_SIZE = 17;
 const SWEEP_DEG = 240;
 const ARC_LENGTH = ARC_RADIUS * SWEEP_DEG * RADIANS_PER_DEGREE;
 /** Close to the interval between fixes, so that the arc moves continuously. */

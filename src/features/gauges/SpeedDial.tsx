@@ -12,9 +12,9 @@ import { useHasHadFix, useLiveReading } from './useGps';
 import { useMeasuredSize } from './useMeasuredSize';
 
 /** In the units of the dial's drawing. */
-const VALUE_TEXT = { top: 92, fontSize: 100 };
+const VALUE_TEXT = { top: 96, fontSize: 96 };
 /** For five characters, such as "104.2". */
-const LONG_VALUE_TEXT = { top: 110, fontSize: 80 };
+const LONG_VALUE_TEXT = { top: 114, fontSize: 78 };
 const UNIT_TEXT = { top: 204, fontSize: 22 };
 
 function scaleText({ top, fontSize }: typeof VALUE_TEXT, scale: number): TextStyle {

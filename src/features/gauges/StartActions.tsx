@@ -7,7 +7,7 @@ import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { StartHoleshotButton } from '../holeshots/StartHoleshotButton';
 import { useStartTrip } from '../recording/useStartTrip';
-import { useControlSize } from './useControlSize';
+import { useControlSize } from './gaugeSizes';
 import { useLocationAccess } from './useGps';
 
 export function StartActions(): ReactElement {

@@ -34,7 +34,7 @@ export const dashboard = {
     calibrate: 'Calibrate Level',
     calibrated: 'Level calibrated. This position now reads 0°.',
     noSensorTitle: 'No motion sensor',
-    noSensorMessage: 'This phone cannot measure roll and pitch. The other gauges use GPS.',
+    noSensorMessage: 'This phone cannot measure roll and pitch.',
   },
   access: {
     undetermined: {

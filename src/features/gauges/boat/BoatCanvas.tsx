@@ -3,29 +3,32 @@ import type { ReactElement } from 'react';
 
 import { RADIANS_PER_DEGREE } from '../../../lib/motion/attitude';
 import { useTheme } from '../../../theme/theme';
+import { getSeaColors } from './materials';
 import { Runabout } from './Runabout';
-import { WATER_RADIUS, WaterPlane } from './WaterPlane';
+import { Sea } from './Sea';
 
-/** From above the starboard quarter, where both roll and pitch show and starboard is to the right. */
-const CAMERA = { position: [0, 7, 17], fov: 20, near: 5, far: 40 } as const;
-const YAW_RAD = -48 * RADIANS_PER_DEGREE;
-/** The extent of the scene in metres, with room for the bow to rise. */
-const SCENE_SIZE = { width: 2.08 * WATER_RADIUS, height: 4.9 };
-const SCENE_CENTER_Y = 0.55;
+const CAMERA = { position: [0, 4.5, 17], fov: 14, near: 5, far: 60 } as const;
+/** Shows the starboard quarter, where both roll and pitch can be seen and starboard is to the right. */
+const BOAT_YAW_RAD = -57 * RADIANS_PER_DEGREE;
+/** The area around the boat that stays in view, in metres, with room for the bow to rise. */
+const SCENE_SIZE = { width: 7.6, height: 3.5 };
+const SCENE_CENTER_Y = 0.62;
 
 function BoatScene(): ReactElement {
-  const { colors } = useTheme();
+  const { sky } = getSeaColors(useTheme().isDark);
   const scale = useThree(({ viewport }) =>
     Math.min(viewport.width / SCENE_SIZE.width, viewport.height / SCENE_SIZE.height),
   );
   return (
     <>
-      <color attach="background" args={[colors.surface]} />
-      <hemisphereLight args={['#FFFFFF', '#7E9BB8', 1.7]} />
-      <directionalLight position={[6, 9, 5]} intensity={1.55} />
-      <group scale={scale} position-y={-SCENE_CENTER_Y * scale} rotation-y={YAW_RAD}>
-        <Runabout />
-        <WaterPlane />
+      <color attach="background" args={[sky]} />
+      <hemisphereLight args={['#FFFFFF', '#8FB0CF', 1.9]} />
+      <directionalLight position={[3, 9, 7]} intensity={1.45} />
+      <group scale={scale} position-y={-SCENE_CENTER_Y * scale}>
+        <group rotation-y={BOAT_YAW_RAD}>
+          <Runabout />
+        </group>
+        <Sea boatYawRad={BOAT_YAW_RAD} />
       </group>
     </>
   );

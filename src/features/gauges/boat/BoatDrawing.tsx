@@ -1,9 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
-import Svg, { G, Line, Path, Rect } from 'react-native-svg';
+import type { ReactElement } from 'react';
+import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import type { Attitude } from '../../../lib/motion/attitude';
 import { useTheme } from '../../../theme/theme';
-import { BOAT_COLORS } from './runaboutModel';
+import { BOAT_COLORS, getSeaColors } from './materials';
 
 const { gelcoat, paint, trim, cushion, accent, glass } = BOAT_COLORS;
 
@@ -33,45 +33,22 @@ const SIDE_VIEW = (
   </>
 );
 
-interface ElevationProps {
-  waterlineY: number;
-  /** Clockwise. */
-  angleDeg: number;
-  children: ReactNode;
-}
-
-function Elevation({ waterlineY, angleDeg, children }: ElevationProps): ReactElement {
-  const { colors, isDark } = useTheme();
-  return (
-    <G transform={`translate(0 ${waterlineY})`}>
-      <G
-        transform={`rotate(${angleDeg})`}
-        stroke={isDark ? colors.outline : trim}
-        strokeWidth={1.2}
-        strokeLinejoin="round"
-      >
-        {children}
-      </G>
-      <Path
-        d="M-96 0H96Q92 20 70 20H-70Q-92 20 -96 0Z"
-        fill={isDark ? colors.tint : colors.mapWater}
-        fillOpacity={0.8}
-      />
-      <Line x1={-96} x2={96} stroke={colors.mapShoreline} strokeWidth={1.5} strokeLinecap="round" />
-    </G>
-  );
-}
+/** Reaches beyond the view box, to fill a box of any shape. */
+const BACKDROP = { x: -1000, width: 2000, height: 1000 };
 
 /** The boat from astern and from starboard, for when the 3D view cannot run. */
 export function BoatDrawing({ rollDeg, pitchDeg }: Attitude): ReactElement {
+  const { colors, isDark } = useTheme();
+  const { sky, nearWater, farWater } = getSeaColors(isDark);
   return (
-    <Svg testID="gauges.boatDrawing" width="100%" height="100%" viewBox="-102 0 204 164">
-      <Elevation waterlineY={54} angleDeg={rollDeg}>
-        {STERN_VIEW}
-      </Elevation>
-      <Elevation waterlineY={136} angleDeg={-pitchDeg}>
-        {SIDE_VIEW}
-      </Elevation>
+    <Svg testID="gauges.boatDrawing" width="100%" height="100%" viewBox="0 -76 310 120">
+      <Rect {...BACKDROP} y={-BACKDROP.height} fill={sky} />
+      <Rect {...BACKDROP} y={0} fill={farWater} />
+      <G stroke={isDark ? colors.outline : trim} strokeWidth={1.2} strokeLinejoin="round">
+        <G transform={`translate(60 0) rotate(${rollDeg})`}>{STERN_VIEW}</G>
+        <G transform={`translate(212 0) rotate(${-pitchDeg})`}>{SIDE_VIEW}</G>
+      </G>
+      <Rect {...BACKDROP} y={0} fill={nearWater} fillOpacity={0.65} />
     </Svg>
   );
 }

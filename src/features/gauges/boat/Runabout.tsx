@@ -7,23 +7,27 @@ import { useRuntime } from '../../../hooks/useRuntime';
 import { RADIANS_PER_DEGREE, type Attitude } from '../../../lib/motion/attitude';
 import { followAttitude } from './followAttitude';
 import { COCKPIT } from './hullShape';
-import { BOAT_COLORS, buildRunaboutMeshes } from './runaboutModel';
-import { SurfaceGeometry } from './SurfaceGeometry';
-import { DOUBLE_SIDE } from './WaterPlane';
+import { BOAT_COLORS, DOUBLE_SIDE } from './materials';
+import { buildRunaboutMeshes } from './runaboutModel';
 
 /** The distance of the cockpit's aft and fore ends from the pivot. */
 const COCKPIT_REACH = { aft: 1.75, fore: 0.9 };
 const MIN_FREEBOARD = 0.04;
+/** With more pitch than this, the bow would leave the frame at full size. */
+const MAX_FULL_SIZE_PITCH_RAD = 10 * RADIANS_PER_DEGREE;
 
-/** Raises the boat as far as needed to keep the water plane out of its cockpit. */
+/** Also raises the boat to keep the water plane out of its cockpit, and shrinks it to stay in the frame. */
 function poseBoat(boat: Group, { rollDeg, pitchDeg }: Attitude): void {
   const rollRad = rollDeg * RADIANS_PER_DEGREE;
   const pitchRad = pitchDeg * RADIANS_PER_DEGREE;
   const rolledFloorY = COCKPIT.floorY * Math.cos(rollRad) - COCKPIT.halfWidth * Math.abs(Math.sin(rollRad));
   const lowestEndZ = pitchRad > 0 ? COCKPIT_REACH.aft : -COCKPIT_REACH.fore;
   const lowestFloorY = rolledFloorY * Math.cos(pitchRad) - lowestEndZ * Math.sin(pitchRad);
+  const excessPitchRad = Math.max(0, Math.abs(pitchRad) - MAX_FULL_SIZE_PITCH_RAD);
+  const scale = 1 / (1 + 1.6 * Math.sin(excessPitchRad));
   boat.rotation.set(pitchRad, 0, -rollRad);
-  boat.position.setY(Math.max(0, MIN_FREEBOARD - lowestFloorY));
+  boat.position.setY(scale * Math.max(0, MIN_FREEBOARD - lowestFloorY));
+  boat.scale.setScalar(scale);
 }
 
 /** Follows the attitude outside React, and requests a frame only when it has moved. */
@@ -45,9 +49,12 @@ export function Runabout(): ReactElement {
 
   return (
     <group ref={boatRef}>
-      {meshes.map(({ material, ...mesh }) => (
+      {meshes.map(({ material, positions, indices }) => (
         <mesh key={material}>
-          <SurfaceGeometry {...mesh} />
+          <bufferGeometry ref={(geometry) => geometry?.computeVertexNormals()}>
+            <bufferAttribute attach="attributes-position" args={[positions, 3]} />
+            <bufferAttribute attach="index" args={[indices, 1]} />
+          </bufferGeometry>
           <meshPhongMaterial
             color={BOAT_COLORS[material]}
             shininess={60}

@@ -1,4 +1,5 @@
 import { COAMING_FRACTION, COCKPIT, locateBottom, locateDeck, locateSide, TRANSOM_Z } from './hullShape';
+import { BOAT_COLORS, type BoatMaterial } from './materials';
 import {
   addPortSide,
   createRoundedBox,
@@ -12,18 +13,6 @@ import {
   type Surface,
 } from './surfaces';
 
-export const BOAT_COLORS = {
-  gelcoat: '#F7FAFD',
-  paint: '#0B5CAD',
-  trim: '#1B2A3B',
-  teak: '#C8904F',
-  cushion: '#F0DDBE',
-  accent: '#F58A00',
-  glass: '#3D8FCB',
-};
-
-export type BoatMaterial = keyof typeof BOAT_COLORS;
-
 type Part = Partial<Record<BoatMaterial, Surface[]>>;
 
 /** Closer together at the bow, where the hull curves most. */
@@ -35,7 +24,7 @@ const FOREDECK_STATIONS = listStations(COCKPIT.foreStation, 1, 12);
 const COCKPIT_STATIONS = divideRange(COCKPIT.aftStation, COCKPIT.foreStation, 6);
 
 const raisePoint = ([x, y, z]: Point, height: number): Point => [x, y + height, z];
-const dropToFloor = ([x, , z]: Point): Point => [x, COCKPIT.floorY, z];
+const dropToFloor = ([x, , z]: Point): Point => [0.88 * x, COCKPIT.floorY, z];
 const moveToCenterline = ([, y, z]: Point): Point => [0, y, z];
 
 function createHull(): Part {
