@@ -1,3 +1,43 @@
-export function EditWaypointsScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { AddWaypointButton } from '../features/waypoints/AddWaypointButton';
+import { useWaypointSheet } from '../features/waypoints/useWaypointSheet';
+import { WaypointList } from '../features/waypoints/WaypointList';
+import { useTrip } from '../hooks/useTrip';
+import { translate } from '../i18n/translate';
+import type { RouteProps } from '../navigation/routes';
+import { ScreenLayout } from '../ui/ScreenLayout';
+import { StatusPanel } from '../ui/StatusPanel';
+
+export function EditWaypointsScreen({ navigation, route }: RouteProps<'EditWaypoints'>): ReactElement {
+  const trip = useTrip(route.params.tripId);
+  const { openSheet, sheet } = useWaypointSheet();
+  const layoutProps = { title: translate('capture.edit.title'), onBack: navigation.goBack };
+
+  if (trip?.origin !== 'own') {
+    return (
+      <ScreenLayout {...layoutProps}>
+        {trip ? (
+          <StatusPanel
+            illustration="lock-outline"
+            title={translate('capture.edit.readOnlyTitle')}
+            message={translate('capture.edit.readOnlyMessage')}
+          />
+        ) : (
+          <StatusPanel illustration="map-marker-off-outline" title={translate('capture.edit.missingTitle')} />
+        )}
+      </ScreenLayout>
+    );
+  }
+
+  return (
+    <ScreenLayout
+      {...layoutProps}
+      isScrollable={false}
+      footer={<AddWaypointButton trip={trip} onAdded={openSheet} />}
+    >
+      <WaypointList trip={trip} onOpen={openSheet} />
+      {sheet}
+    </ScreenLayout>
+  );
 }

@@ -1,6 +1,6 @@
 import type { FilePath } from '../../lib/model/filePath';
 import type { MediaNote } from '../../lib/model/mediaNote';
-import { getAttachmentPaths } from '../../lib/waypoints/attachment';
+import { getAttachmentPaths, getOriginalPhotoPath } from '../../lib/waypoints/attachment';
 import { getNextOrder, sortByOrder } from '../../lib/waypoints/ordering';
 import type { WaypointEntry } from '../../lib/waypoints/waypointEntry';
 import type { Database } from '../../storage/database';
@@ -13,6 +13,10 @@ export function getWaypoint({ waypoints }: TripContent, waypointId: string): Way
   const waypoint = waypoints.find(({ id }) => id === waypointId);
   if (!waypoint) throw new WaypointError('deleted', `no waypoint has waypointId ${waypointId}`);
   return waypoint;
+}
+
+export function findNote(content: TripContent, waypointId: string, noteId: string): MediaNote | undefined {
+  return getWaypoint(content, waypointId).notes.find(({ id }) => id === noteId);
 }
 
 export function replaceWaypoint({ waypoints }: TripContent, waypoint: WaypointEntry): WaypointEntry[] {
@@ -58,7 +62,11 @@ export function listNoteDependents(
   const isListed = ({ id }: { id: string }): boolean => noteIds.includes(id);
   const notePaths = content.waypoints
     .flatMap(({ notes }) => notes.filter(isListed))
-    .flatMap(({ filePath, thumbnailPath }) => [filePath, thumbnailPath]);
+    .flatMap(({ id, filePath, thumbnailPath }) => [
+      filePath,
+      thumbnailPath,
+      getOriginalPhotoPath(tripId, id),
+    ]);
   const attachmentPaths = content.attachments.filter(isListed).flatMap((attachment): FilePath[] => {
     const { originalPath, filePath, thumbnailPath } = getAttachmentPaths(tripId, attachment);
     return [attachment.cachePath, originalPath, filePath, thumbnailPath];

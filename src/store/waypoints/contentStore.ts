@@ -20,8 +20,12 @@ type ContentEdit = (content: TripContent) => Promise<Partial<TripContent>>;
 export interface ContentStore {
   state: StoreApi<ContentState>;
   clearContent(): void;
+  /** For an edit that must show before its writes have succeeded. */
+  setContent(tripId: string, content: TripContent): void;
   loadContent(tripId: string): Promise<TripContent>;
-  /** Rejects unless the trip exists and is the owner's. */
+  /** Throws unless the trip exists and is the owner's. */
+  checkOwnership(tripId: string): void;
+  /** Checks the ownership first. */
   editContent(tripId: string, applyEdit: ContentEdit): Promise<void>;
 }
 
@@ -69,6 +73,8 @@ export function createContentStore({
   return {
     state,
     clearContent: () => state.setState({ contentByTripId: {} }),
+    setContent,
+    checkOwnership,
     loadContent: (tripId) => enqueue(() => readContentOnce(tripId)),
     editContent: (tripId, applyEdit) =>
       enqueue(async () => {

@@ -6,6 +6,7 @@ import type { TextDraft } from '../../lib/waypoints/textDraft';
 import { getNoteCollection } from '../../storage/tripRecords';
 import type { StoreContext } from '../storeContext';
 import {
+  findNote,
   getNextNoteOrder,
   getWaypoint,
   listNoteDependents,
@@ -14,7 +15,7 @@ import {
   upsertNote,
 } from './contentQueries';
 import type { ContentStore } from './contentStore';
-import { getDraftCollection, type TripContent } from './tripContent';
+import { getDraftCollection, insertRecord, type TripContent } from './tripContent';
 import type { WaypointRef } from './waypointEditor';
 import { WaypointError } from './waypointError';
 
@@ -33,11 +34,8 @@ export interface NoteEditor {
 
 export function createNoteEditor(
   { services, database, pendingOperations }: StoreContext,
-  { editContent }: ContentStore,
+  { editContent, setContent }: ContentStore,
 ): NoteEditor {
-  const findNote = (content: TripContent, waypointId: string, noteId: string): MediaNote | undefined =>
-    getWaypoint(content, waypointId).notes.find(({ id }) => id === noteId);
-
   async function removeDraft(
     tripId: string,
     content: TripContent,
@@ -70,8 +68,11 @@ export function createNoteEditor(
         const savedText = findNote(content, draft.waypointId, draft.id)?.text;
         const text = draft.text.trim();
         if (text === '' || text === savedText) return removeDraft(tripId, content, draft.id);
+        const drafts = [...omitById(content.drafts, draft.id), draft];
+        // Kept in memory first, so that the text outlasts its editor even if the write fails.
+        setContent(tripId, { ...content, drafts });
         await getDraftCollection(database, tripId).write(draft.id, draft);
-        return { drafts: [...omitById(content.drafts, draft.id), draft] };
+        return { drafts };
       }),
 
     discardDraft: (tripId, draftId) =>
@@ -80,7 +81,9 @@ export function createNoteEditor(
     saveTextNote: (tripId, draft) =>
       editContent(tripId, async (content) => {
         const note = buildTextNote(content, draft);
-        await getNoteCollection(database, tripId).write(note.id, note);
+        const notes = getNoteCollection(database, tripId);
+        if (findNote(content, note.waypointId, note.id)) await notes.write(note.id, note);
+        else await insertRecord(notes, note);
         await getDraftCollection(database, tripId).remove(draft.id).catch(logError);
         return { waypoints: upsertNote(content, note), drafts: omitById(content.drafts, draft.id) };
       }),
@@ -89,6 +92,7 @@ export function createNoteEditor(
       editContent(tripId, async (content) => {
         const waypoint = getWaypoint(content, waypointId);
         const { items, changedItems } = raiseOrders(moveItem(waypoint.notes, noteId, direction));
+        if (changedItems.length === 0) return {};
         await getNoteCollection(database, tripId).writeMany(changedItems.map((note) => [note.id, note]));
         return { waypoints: replaceWaypoint(content, { ...waypoint, notes: items }) };
       }),
@@ -114,7 +118,7 @@ export function createNoteEditor(
         if (!deletedNote) throw new WaypointError('deleted', `note ${noteId} is not restorable`);
         const { settleDeletion, ...note } = deletedNote;
         const waypoints = upsertNote(content, note);
-        await getNoteCollection(database, tripId).write(noteId, note);
+        await insertRecord(getNoteCollection(database, tripId), note);
         await settleDeletion();
         return { waypoints, deletedNotes: omitById(content.deletedNotes, noteId) };
       }),

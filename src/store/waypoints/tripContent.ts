@@ -1,3 +1,4 @@
+import { logError } from '../../lib/async/logError';
 import type { MediaNote } from '../../lib/model/mediaNote';
 import { attachmentSchema, type Attachment } from '../../lib/waypoints/attachment';
 import { sortByOrder } from '../../lib/waypoints/ordering';
@@ -14,7 +15,7 @@ export interface PendingAttachment extends Attachment {
   failure: AttachmentFailure | null;
 }
 
-export interface DeletedNote extends MediaNote {
+interface DeletedNote extends MediaNote {
   /** Removes the note's files, unless its record has been written again. */
   settleDeletion: () => Promise<void>;
 }
@@ -35,6 +36,19 @@ export function getDraftCollection(database: Database, tripId: string): Collecti
 
 export function getAttachmentCollection(database: Database, tripId: string): Collection<Attachment> {
   return createCollection(database, `${getTripKeyPrefix(tripId)}attachments`, attachmentSchema);
+}
+
+/** Writes a new record, and removes it if the write rejects, since a rejected write can still take effect. */
+export async function insertRecord<Value extends { id: string }>(
+  collection: Collection<Value>,
+  value: Value,
+): Promise<void> {
+  try {
+    await collection.write(value.id, value);
+  } catch (error) {
+    await collection.remove(value.id).catch(logError);
+    throw error;
+  }
 }
 
 export async function readTripContent(database: Database, tripId: string): Promise<TripContent> {

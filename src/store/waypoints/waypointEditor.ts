@@ -1,4 +1,3 @@
-import { logError } from '../../lib/async/logError';
 import { moveItem, raiseOrders, type MoveDirection } from '../../lib/waypoints/ordering';
 import {
   renumberEntries,
@@ -15,6 +14,7 @@ import {
   replaceWaypoint,
 } from './contentQueries';
 import type { ContentStore } from './contentStore';
+import { insertRecord } from './tripContent';
 
 export interface WaypointRef {
   tripId: string;
@@ -34,8 +34,10 @@ export function createWaypointEditor(
   { database, pendingOperations }: StoreContext,
   { editContent }: ContentStore,
 ): WaypointEditor {
-  const writeWaypoints = (tripId: string, entries: readonly WaypointEntry[]): Promise<void> =>
-    getWaypointCollection(database, tripId).writeMany(entries.map((entry) => [entry.id, entry]));
+  async function writeWaypoints(tripId: string, entries: readonly WaypointEntry[]): Promise<void> {
+    if (entries.length === 0) return;
+    await getWaypointCollection(database, tripId).writeMany(entries.map((entry) => [entry.id, entry]));
+  }
 
   return {
     insertWaypoint: ({ tripId, waypointId }, position) =>
@@ -48,13 +50,8 @@ export function createWaypointEditor(
           entry,
           ...waypoints.slice(index),
         ]);
-        try {
-          await writeWaypoints(tripId, [...changedItems, entry]);
-        } catch (error) {
-          // A rejected write can still take effect.
-          await getWaypointCollection(database, tripId).remove(waypointId).catch(logError);
-          throw error;
-        }
+        await writeWaypoints(tripId, changedItems);
+        await insertRecord(getWaypointCollection(database, tripId), entry);
         return { waypoints: renumberEntries(items) };
       }),
 

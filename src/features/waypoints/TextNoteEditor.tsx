@@ -1,0 +1,64 @@
+import { useState, type ReactElement } from 'react';
+
+import { useRuntime } from '../../hooks/useRuntime';
+import { translate } from '../../i18n/translate';
+import { logError } from '../../lib/async/logError';
+import { MAX_NOTE_TEXT_LENGTH } from '../../lib/model/mediaNote';
+import type { TextDraft } from '../../lib/waypoints/textDraft';
+import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
+import { TextField } from '../../ui/TextField';
+import { useAutosavedText } from './useAutosavedText';
+
+interface TextNoteEditorProps {
+  tripId: string;
+  initialDraft: TextDraft;
+  onClose: () => void;
+}
+
+/** Text that is not saved as a note stays as a draft, however the editor closes. */
+export function TextNoteEditor({ tripId, initialDraft, onClose }: TextNoteEditorProps): ReactElement {
+  const { saveDraft, saveTextNote } = useRuntime().waypoints;
+  const [text, setText] = useAutosavedText(initialDraft.text, (draftText) =>
+    saveDraft(tripId, { ...initialDraft, text: draftText }),
+  );
+  const [error, setError] = useState<string | null>(null);
+  const [isSaving, setIsSaving] = useState(false);
+
+  function submitNote(): void {
+    if (text.trim() === '') return setError(translate('capture.text.required'));
+    setIsSaving(true);
+    saveTextNote(tripId, { ...initialDraft, text }).then(onClose, (saveError: unknown) => {
+      logError(saveError);
+      setError(translate('common.saveFailed'));
+      setIsSaving(false);
+    });
+  }
+
+  return (
+    <>
+      <TextField
+        label={translate('capture.text.label')}
+        placeholder={translate('capture.text.placeholder')}
+        value={text}
+        onChangeText={(nextText) => {
+          setText(nextText);
+          setError(null);
+        }}
+        maxCharacterCount={MAX_NOTE_TEXT_LENGTH}
+        error={error}
+        multiline
+        autoFocus
+      />
+      <ButtonRow>
+        <Button label={translate('common.back')} onPress={onClose} />
+        <Button
+          label={translate('capture.text.save')}
+          variant="primary"
+          isBusy={isSaving}
+          onPress={submitNote}
+        />
+      </ButtonRow>
+    </>
+  );
+}

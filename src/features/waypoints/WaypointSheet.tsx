@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+
+import { useSetting } from '../../hooks/useSetting';
+import { useTrip } from '../../hooks/useTrip';
+import { useTripWaypoints } from '../../hooks/useTripWaypoints';
+import { describeDistance, joinMeasurement } from '../../i18n/measurements';
+import { translate } from '../../i18n/translate';
+import type { WaypointRef } from '../../store/waypoints/waypointEditor';
+import { Sheet } from '../../ui/Sheet';
+import { useWaypointDetails } from '../media/useWaypointDetails';
+import { WaypointForm, type WaypointFormProps } from './WaypointForm';
+
+interface LoadedSheetProps extends WaypointFormProps {
+  isOpen: boolean;
+  onClosed: () => void;
+}
+
+function LoadedSheet({ isOpen, onClosed, ...formProps }: LoadedSheetProps): ReactElement {
+  const { trip, waypoint, onClose } = formProps;
+  const details = useWaypointDetails(trip, waypoint);
+  const distance = joinMeasurement(describeDistance(waypoint.distanceM, useSetting('units')));
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      onClosed={onClosed}
+      title={translate('common.waypointNumber', { number: waypoint.number })}
+      subtitle={translate('capture.sheet.subtitle', { details, distance })}
+      testID="waypoint.sheet"
+    >
+      <WaypointForm {...formProps} />
+    </Sheet>
+  );
+}
+
+type WaypointSheetProps = WaypointRef & Omit<LoadedSheetProps, 'trip' | 'waypoint'>;
+
+export function WaypointSheet({ tripId, waypointId, ...props }: WaypointSheetProps): ReactElement | null {
+  const trip = useTrip(tripId);
+  const waypoint = useTripWaypoints(tripId).waypoints.find(({ id }) => id === waypointId);
+  return trip && waypoint ? <LoadedSheet trip={trip} waypoint={waypoint} {...props} /> : null;
+}
