@@ -1,9 +1,8 @@
 import type { MediaPlayer } from '../services/mediaPlayer';
 
-/** Fills its parent with the picture of `player`, uncropped and without controls. */
+/** Fills its parent with the uncropped picture of `player`. It is transparent until the first frame. */
 export interface VideoSurfaceProps {
   player: MediaPlayer;
-  onFirstFrame: () => void;
 }
 
 /** The system's AirPlay route picker. It exists on iOS only. */

@@ -40,8 +40,6 @@ export const playback = {
     empty: 'Add media notes to waypoints first.',
     emptyTitle: 'Nothing to play yet',
     progress: 'Movie progress',
-    showControls: 'Show controls',
-    hideControls: 'Hide controls',
     cardPosition: '%{number} of %{total}',
     skipped: {
       one: 'Skipped a note whose file is missing or damaged.',

@@ -7,13 +7,20 @@ import { splitIntoCards } from './textCards';
 /** How long a photo or a text card shows. */
 const STILL_DURATION_MS = 4000;
 
+export interface TextCard {
+  text: string;
+  /** Counts from 1 within the note. */
+  number: number;
+  total: number;
+}
+
 /** One step of the movie: a photo, a video, a voice memo, or one card of a text note. */
 export interface MovieItem {
   waypoint: WaypointEntry;
   note: MediaNote;
   durationMs: number;
-  /** Null unless the note is text. `number` counts from 1 within the note. */
-  card: { text: string; number: number; total: number } | null;
+  /** Null unless the note is text. */
+  card: TextCard | null;
 }
 
 /** A video or a voice memo, which has its own player and ends by itself. */

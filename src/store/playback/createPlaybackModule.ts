@@ -1,4 +1,6 @@
+import type { MovieItem } from '../../lib/movie/movieItems';
 import type { StoreContext } from '../storeContext';
+import { createMovieSession, type MovieSession } from './movieSession';
 import { createNotePlayer, type NotePlayer, type NoteSource } from './notePlayer';
 import { createPlaybackFocus } from './playbackFocus';
 
@@ -9,6 +11,7 @@ export interface PlaybackModule {
   pauseAll(): void;
   /** Starting the returned player pauses whatever else plays. The caller releases it. */
   createNotePlayer(note: NoteSource): NotePlayer;
+  createMovieSession(items: readonly MovieItem[]): MovieSession;
 }
 
 export function createPlaybackModule({ services }: StoreContext): PlaybackModule {
@@ -22,5 +25,6 @@ export function createPlaybackModule({ services }: StoreContext): PlaybackModule
     hydrate: async () => focus.pauseHolder(),
     pauseAll: focus.pauseHolder,
     createNotePlayer: (note) => createNotePlayer(services, note, focus),
+    createMovieSession: (items) => createMovieSession(services, focus, items),
   };
 }

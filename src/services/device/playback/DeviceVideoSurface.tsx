@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { VideoSurfaceProps } from '../../../ui/playbackViewProps';
 import { findNativeVideoPlayer } from './createDeviceVideoPlayer';
 
-export function DeviceVideoSurface({ player, onFirstFrame }: VideoSurfaceProps): ReactElement | null {
+export function DeviceVideoSurface({ player }: VideoSurfaceProps): ReactElement | null {
   const nativePlayer = findNativeVideoPlayer(player);
   if (!nativePlayer) return null;
   return (
@@ -16,7 +16,6 @@ export function DeviceVideoSurface({ player, onFirstFrame }: VideoSurfaceProps):
       allowsVideoFrameAnalysis={false}
       // Android's default surface ignores opacity and stacking order, so it cannot cross-fade.
       surfaceType="textureView"
-      onFirstFrameRender={onFirstFrame}
       style={styles.surface}
     />
   );

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useRuntime } from '../../hooks/useRuntime';
+import { translate, type MessageKey } from '../../i18n/translate';
+import { CONTROL_HEIGHT, RADIUS, SPACE } from '../../theme/metrics';
+import { createThemedStyles, useTheme } from '../../theme/theme';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { useNativeViews } from '../../ui/nativeViews';
+import { Sheet } from '../../ui/Sheet';
+
+const STEP_KEYS: Record<'ios' | 'android', MessageKey[]> = {
+  ios: [
+    'playback.cast.ios.openControlCentre',
+    'playback.cast.ios.chooseTelevision',
+    'playback.cast.turnPhone',
+  ],
+  android: [
+    'playback.cast.android.openQuickSettings',
+    'playback.cast.android.chooseTelevision',
+    'playback.cast.turnPhone',
+  ],
+};
+
+function AirPlayCard(): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { CastButton } = useNativeViews();
+  return (
+    <Card style={styles.row}>
+      <View style={styles.text}>
+        <AppText variant="bodyStrong">{translate('playback.cast.ios.airPlay')}</AppText>
+        <AppText variant="caption" color="mutedText">
+          {translate('playback.cast.ios.airPlayHint')}
+        </AppText>
+      </View>
+      <View style={styles.pickerFrame}>
+        <CastButton
+          label={translate('playback.cast.ios.airPlay')}
+          color={colors.primary}
+          activeColor={colors.good}
+          size={CONTROL_HEIGHT.button}
+        />
+      </View>
+    </Card>
+  );
+}
+
+/** The steps for mirroring the screen. Android shows them only when its cast settings do not open. */
+export function CastSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () => void }): ReactElement {
+  const styles = useStyles();
+  const { platform } = useRuntime().services.system;
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={translate('playback.cast.title')}>
+      <AppText color="mutedText">{translate(`playback.cast.${platform}.intro`)}</AppText>
+      {STEP_KEYS[platform].map((stepKey, index) => (
+        <View key={stepKey} accessible style={styles.row}>
+          <View style={styles.stepNumber}>
+            <AppText variant="bodyStrong" color="primary" maxFontSizeMultiplier={1.2}>
+              {index + 1}
+            </AppText>
+          </View>
+          <AppText style={styles.text}>{translate(stepKey)}</AppText>
+        </View>
+      ))}
+      {platform === 'ios' && <AirPlayCard />}
+      <Button label={translate('common.done')} variant="primary" onPress={onClose} />
+    </Sheet>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  text: { flex: 1 },
+  stepNumber: {
+    width: 32,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.tint,
+  },
+  pickerFrame: { borderWidth: 1, borderColor: colors.outline, borderRadius: RADIUS.control },
+}));

@@ -1,0 +1,123 @@
+import { useNavigation } from '@react-navigation/native';
+import { sum } from 'd3-array';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useRuntime } from '../../hooks/useRuntime';
+import { useSetting } from '../../hooks/useSetting';
+import { describeDistance, describeDuration, describeSpeed } from '../../i18n/measurements';
+import { translate } from '../../i18n/translate';
+import { MAX_CONTENT_WIDTH, SPACE } from '../../theme/metrics';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
+import { Figure } from '../../ui/Figure';
+import { useIsLandscape } from '../../ui/useIsLandscape';
+import { CardBackdrop } from '../media/CardBackdrop';
+import type { TripMedia } from '../media/TripMediaLoader';
+import { RouteThumbnail } from '../trips/RouteThumbnail';
+import { CROSS_FADE_MS } from './MovieStage';
+
+interface MovieEndCardProps extends TripMedia {
+  topBarHeight: number;
+  notice: ReactNode;
+  onReplay: () => void;
+}
+
+function TripFigures({ trip }: Pick<TripMedia, 'trip'>): ReactElement {
+  const units = useSetting('units');
+  return (
+    <View style={styles.figures}>
+      <Figure
+        variant="figureMd"
+        label={translate('playback.movie.distance')}
+        {...describeDistance(trip.distanceM, units)}
+      />
+      <Figure
+        variant="figureMd"
+        label={translate('playback.movie.duration')}
+        {...describeDuration(trip.durationS)}
+      />
+      <Figure
+        variant="figureMd"
+        label={translate('playback.movie.maxSpeed')}
+        {...describeSpeed(trip.maxSpeedMps, units)}
+      />
+    </View>
+  );
+}
+
+export function MovieEndCard({
+  trip,
+  waypoints,
+  topBarHeight,
+  notice,
+  onReplay,
+}: MovieEndCardProps): ReactElement {
+  const navigation = useNavigation();
+  const { formatDate } = useRuntime();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
+  const routeSize = isLandscape
+    ? Math.min(height * 0.58, width * 0.28)
+    : Math.min(height * 0.5 - 150, width * 0.72);
+  const summary = [
+    formatDate(trip.startedAt, trip.utcOffsetMinutes, 'fullDate'),
+    translate('playback.movie.waypointCount', { count: waypoints.length }),
+    translate('common.noteCount', { count: sum(waypoints, ({ notes }) => notes.length) }),
+  ].join(' · ');
+  const padding = {
+    paddingLeft: insets.left + SPACE.xl,
+    paddingRight: insets.right + SPACE.xl,
+    paddingBottom: insets.bottom + SPACE.lg,
+  };
+
+  return (
+    <Animated.View entering={FadeIn.duration(CROSS_FADE_MS)} style={styles.card} testID="movie.endCard">
+      <CardBackdrop />
+      <ScrollView style={{ marginTop: topBarHeight }} contentContainerStyle={[styles.scrollContent, padding]}>
+        <View style={[styles.content, isLandscape && styles.landscapeContent]}>
+          <RouteThumbnail tripId={trip.id} size={routeSize} />
+          <View style={[styles.details, isLandscape && styles.landscapeDetails]}>
+            {notice}
+            <View style={styles.titles}>
+              <AppText variant="label" color="primary">
+                {translate('playback.movie.end')}
+              </AppText>
+              <AppText variant="title" role="heading" numberOfLines={3}>
+                {trip.name}
+              </AppText>
+              <AppText variant="caption" color="mutedText">
+                {summary}
+              </AppText>
+            </View>
+            <TripFigures trip={trip} />
+            <ButtonRow>
+              <Button
+                label={translate('playback.movie.replay')}
+                icon="replay"
+                variant="primary"
+                onPress={onReplay}
+              />
+              <Button label={translate('common.done')} onPress={navigation.goBack} />
+            </ButtonRow>
+          </View>
+        </View>
+      </ScrollView>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { position: 'absolute', inset: 0, zIndex: 2 },
+  scrollContent: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  content: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignItems: 'center', gap: SPACE.xl },
+  landscapeContent: { flexDirection: 'row', gap: SPACE.xxl },
+  details: { alignSelf: 'stretch', justifyContent: 'center', gap: SPACE.lg },
+  landscapeDetails: { flex: 1, gap: SPACE.md },
+  titles: { gap: 2 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACE.md },
+});
