@@ -1,3 +1,5 @@
+import { AccessibilityInfo } from 'react-native';
+
 import { createDevicePlaybackServices } from '../../../src/services/device/playback/createDevicePlaybackServices';
 import type { PlaybackServices } from '../../../src/services/playbackServices';
 import type { PreviewEnvironment } from '../../preview/previewEnvironment';
@@ -20,5 +22,7 @@ function handlePlayRejections(): void {
 
 export function createPreviewPlaybackServices({ system }: PreviewEnvironment): PlaybackServices {
   handlePlayRejections();
+  // react-native-web always reports a screen reader, for which the movie's controls never hide.
+  AccessibilityInfo.isScreenReaderEnabled = async () => false;
   return { ...createDevicePlaybackServices(), casting: createSimulatedCasting(system.platform) };
 }
