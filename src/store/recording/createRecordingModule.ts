@@ -6,6 +6,7 @@ import { toIsoDateTime } from '../../lib/model/fields';
 import { findNearestPlaceName } from '../../lib/places/nearestPlace';
 import { createDefaultTripName } from '../../lib/places/tripName';
 import type { FilteredFix } from '../../lib/track/fixFilter';
+import { createLiveRoute, EMPTY_LIVE_ROUTE, extendLiveRoute } from '../../lib/track/liveRoute';
 import { completeStatistics, EMPTY_TOTALS } from '../../lib/track/trackStatistics';
 import { EMPTY_CHECKPOINT, readTrackCheckpoint } from '../../storage/trackRepository';
 import { getTripRecordGroup } from '../../storage/tripRecords';
@@ -29,6 +30,7 @@ const IDLE_STATE: RecordingState = {
   status: 'idle',
   tripId: null,
   statistics: completeStatistics(EMPTY_TOTALS),
+  route: EMPTY_LIVE_ROUTE,
   writeStatus: 'ok',
 };
 
@@ -40,7 +42,7 @@ interface RecordingDependencies extends StoreContext {
 }
 
 export function createRecordingModule(dependencies: RecordingDependencies): RecordingModule {
-  const { services, database, pendingOperations, formatDate, trips, motion, gps } = dependencies;
+  const { services, database, pendingOperations, formatDate, trips, motion, gps, overviews } = dependencies;
   const { clock, lifecycle } = services;
   const state = createStore<RecordingState>(() => IDLE_STATE);
   const inputs = createRecorderInputs(services.location, gps, motion);
@@ -56,9 +58,13 @@ export function createRecordingModule(dependencies: RecordingDependencies): Reco
     return track;
   }
 
-  function publishStatus(openTrack: OpenTrack, status: RecordingStatus): void {
+  function publishStatus(
+    openTrack: OpenTrack,
+    status: RecordingStatus,
+    route = state.getState().route,
+  ): void {
     const statistics = completeStatistics(openTrack.getTotalsAt(clock.getTimeMs()));
-    state.setState({ status, tripId: openTrack.tripId, statistics });
+    state.setState({ status, tripId: openTrack.tripId, statistics, route });
   }
 
   async function writeChanges(openTrack: OpenTrack): Promise<void> {
@@ -94,8 +100,10 @@ export function createRecordingModule(dependencies: RecordingDependencies): Reco
     if (isRecordingHeadless && !track.isInSegment()) {
       track.startSegment(Math.max(fix.timestampMs, track.getEndTimeMs() ?? 0));
     }
-    if (!track.appendFix(fix, motion.getAttitude(fix.timestampMs))) return;
-    publishStatus(track, state.getState().status);
+    const point = track.appendFix(fix, motion.getAttitude(fix.timestampMs));
+    if (!point) return;
+    const { status, route } = state.getState();
+    publishStatus(track, status, extendLiveRoute(route, point));
     if (fix.timestampMs - lastFlushTimeMs < FLUSH_INTERVAL_MS) return;
     lastFlushTimeMs = fix.timestampMs;
     void flushPoints();
@@ -114,12 +122,12 @@ export function createRecordingModule(dependencies: RecordingDependencies): Reco
   /** Takes up the newest trip that was left open, or becomes idle. */
   async function recoverOpenTrip(): Promise<void> {
     track = null;
-    state.setState(IDLE_STATE);
+    state.setState({ status: 'idle', tripId: null, writeStatus: 'ok' });
     const trip = trips.state.getState().trips.find(({ status }) => status !== 'saved');
     if (!trip) return;
     track = createOpenTrack(database, trip.id, await readTrackCheckpoint(database, trip.id));
     isRecordingHeadless = trip.status === 'recording' && lifecycle.getVisibility() === 'background';
-    publishStatus(track, 'interrupted');
+    publishStatus(track, 'interrupted', EMPTY_LIVE_ROUTE);
   }
 
   async function findStartPlaceName(openTrack: OpenTrack): Promise<string | null> {
@@ -140,14 +148,25 @@ export function createRecordingModule(dependencies: RecordingDependencies): Reco
     }
     track = createOpenTrack(database, trip.id, EMPTY_CHECKPOINT);
     track.startSegment(Date.parse(trip.startedAt));
-    publishStatus(track, 'recording');
+    publishStatus(track, 'recording', EMPTY_LIVE_ROUTE);
     return trip.id;
+  }
+
+  /** Runs on Resume instead of at launch, so that a background launch reads only two chunks. */
+  async function restoreRoute(openTrack: OpenTrack): Promise<void> {
+    state.setState({ route: createLiveRoute((await openTrack.readContent()).points) });
+  }
+
+  async function writeOverview(openTrack: OpenTrack): Promise<void> {
+    const { points, unreadableChunkCount } = await openTrack.readContent();
+    await overviews.writeOverview(openTrack.tripId, points, unreadableChunkCount);
   }
 
   async function resumeTrip(): Promise<void> {
     const openTrack = requireTrack();
     if (state.getState().status === 'recording') return;
     await haltRecording();
+    if (state.getState().status === 'interrupted') await restoreRoute(openTrack).catch(logError);
     await inputs.start();
     openTrack.startSegment(clock.getTimeMs());
     publishStatus(openTrack, 'recording');
@@ -160,6 +179,8 @@ export function createRecordingModule(dependencies: RecordingDependencies): Reco
     if (!openTrack.getFirstPoint()) throw new RecordingError('noFix');
     await haltRecording();
     await openTrack.flush();
+    // A missing overview is rebuilt when it is needed, so it must not keep the trip from being saved.
+    await writeOverview(openTrack).catch(logError);
     await trips.updateTrip(tripId, {
       ...state.getState().statistics,
       name: name.trim(),
@@ -192,6 +213,7 @@ export function createRecordingModule(dependencies: RecordingDependencies): Reco
     hydrate: () =>
       enqueue(async () => {
         if (track) await haltRecording();
+        state.setState(IDLE_STATE);
         await recoverOpenTrip();
         if (!isRecordingHeadless) await inputs.stop();
       }),
@@ -215,7 +237,7 @@ export function createRecordingModule(dependencies: RecordingDependencies): Reco
     saveTrip: (name) => enqueue(() => saveTrip(name)),
     discardTrip: () => enqueue(discardTrip),
     flushPoints,
-    getElapsedS: () => track?.getTotalsAt(clock.getTimeMs()).durationS ?? 0,
+    getElapsedS: () => (track?.getTotalsAt(clock.getTimeMs()) ?? state.getState().statistics).durationS,
     getCurrentPosition() {
       const reading = gps.getCurrentReading();
       if (!track || !reading) return null;

@@ -8,7 +8,7 @@ import {
   type TrackTotals,
 } from '../../lib/track/trackStatistics';
 import type { Database } from '../../storage/database';
-import { readTrackPoints, type TrackCheckpoint } from '../../storage/trackRepository';
+import { readTrackPoints, type TrackCheckpoint, type TrackContent } from '../../storage/trackRepository';
 import { createChunkWriter } from './chunkWriter';
 
 /** The track of the trip that is being recorded: its segments, running totals and write buffer. */
@@ -28,7 +28,7 @@ export interface OpenTrack {
   getEndTimeMs(): number | null;
   flush(): Promise<void>;
   /** Reads the stored points and adds the buffered ones. Must not overlap a flush. */
-  readPoints(): Promise<TrackPoint[]>;
+  readContent(): Promise<TrackContent>;
 }
 
 export function createOpenTrack(database: Database, tripId: string, checkpoint: TrackCheckpoint): OpenTrack {
@@ -94,12 +94,13 @@ export function createOpenTrack(database: Database, tripId: string, checkpoint: 
     getFirstPoint: () => firstPoint,
     getEndTimeMs: () => endTimeMs,
     flush: writer.flush,
-    async readPoints() {
-      const { points } = await readTrackPoints(database, tripId);
+    async readContent() {
+      const { points, unreadableChunkCount } = await readTrackPoints(database, tripId);
       const storedEndMs = points.at(-1)?.timestampMs ?? -Infinity;
-      return points.concat(
-        writer.listBufferedPoints().filter(({ timestampMs }) => timestampMs > storedEndMs),
-      );
+      const unstoredPoints = writer
+        .listBufferedPoints()
+        .filter(({ timestampMs }) => timestampMs > storedEndMs);
+      return { points: points.concat(unstoredPoints), unreadableChunkCount };
     },
   };
 }

@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Unsubscribe } from '../../lib/async/emitter';
 import type { RawFix } from '../../lib/model/sensorReadings';
 import type { TimedPosition } from '../../lib/track/fixHistory';
+import type { LiveRoute } from '../../lib/track/liveRoute';
 import type { TrackStatistics } from '../../lib/track/trackStatistics';
 
 /** `interrupted`: an earlier launch left the trip open, and the user has yet to choose Resume or Save. */
@@ -12,8 +13,9 @@ export interface RecordingState {
   status: RecordingStatus;
   /** Null while idle. */
   tripId: string | null;
-  /** As of the last fix or change of status. */
+  /** As of the last fix or change of status. With `route`, it stays after Save while the screen closes. */
   statistics: TrackStatistics;
+  route: LiveRoute;
   /** `retried`: the last flush succeeded at its second attempt. `failing`: points are waiting in memory. */
   writeStatus: 'ok' | 'retried' | 'failing';
 }

@@ -1,0 +1,73 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useRuntime } from '../../hooks/useRuntime';
+import { translate } from '../../i18n/translate';
+import { RADIUS } from '../../theme/metrics';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { LocationAccessNotice } from '../gauges/LocationAccessNotice';
+import { useLiveReading, useLocationAccess } from '../gauges/useGps';
+import { useRecording } from './useRecording';
+
+/** Takes only the height of its notice, so that the map stays in reach, and scrolls on a small screen. */
+function NoticeArea({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.area}>
+      <ScrollView bounces={false} style={styles.scroll}>
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
+/** The most urgent reason why the route is not growing or not safe, if there is one. */
+export function RecordingNotice(): ReactElement | null {
+  const { recording } = useRuntime();
+  const isFailing = useRecording(({ writeStatus }) => writeStatus === 'failing');
+  const isRouteEmpty = useRecording(({ statistics }) => statistics.pointCount === 0);
+  const hasAccess = useLocationAccess() === 'granted';
+  const hasFix = useLiveReading(() => true) !== null;
+
+  if (isFailing) {
+    return (
+      <NoticeArea>
+        <Notice
+          tone="poor"
+          icon="content-save-alert-outline"
+          title={translate('recording.writeFailure.title')}
+          message={translate('recording.writeFailure.message')}
+        >
+          <Button
+            label={translate('common.retry')}
+            size="compact"
+            onPress={() => void recording.flushPoints()}
+          />
+        </Notice>
+      </NoticeArea>
+    );
+  }
+  if (!hasAccess) {
+    return (
+      <NoticeArea>
+        <LocationAccessNotice />
+      </NoticeArea>
+    );
+  }
+  if (hasFix || !isRouteEmpty) return null;
+  return (
+    <NoticeArea>
+      <Notice
+        tone="fair"
+        icon="satellite-variant"
+        title={translate('recording.waitingForFix.title')}
+        message={translate('recording.waitingForFix.message')}
+      />
+    </NoticeArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1, maxWidth: 420, pointerEvents: 'box-none' },
+  scroll: { flexGrow: 0, borderRadius: RADIUS.card },
+});
