@@ -1,5 +1,5 @@
 /** A fix may be dated this far ahead of the clock, and counts as prompt up to this far behind it. */
-const CLOCK_TOLERANCE_MS = 5000;
+export const CLOCK_TOLERANCE_MS = 5000;
 /** The system can hold a batch back for minutes, but not for a day. */
 const MAX_DELIVERY_DELAY_MS = 24 * 3600 * 1000;
 

@@ -91,7 +91,7 @@ export function accumulatePoint(
 export function completeStatistics(totals: TrackTotals): TrackStatistics {
   const avgSpeedMps = totals.durationS > 0 ? totals.distanceM / totals.durationS : 0;
   // A trip too short or too sparse for a median window still reached its average speed.
-  return { ...totals, avgSpeedMps, maxSpeedMps: Math.max(totals.maxSpeedMps, avgSpeedMps) };
+  return { ...totals, avgSpeedMps, maxSpeedMps: totals.maxSpeedMps || avgSpeedMps };
 }
 
 export function computeTrackStatistics(points: readonly TrackPoint[]): TrackStatistics {

@@ -1,12 +1,12 @@
 import { ascending, descending } from 'd3-array';
 
 import type { RawFix } from '../../lib/model/sensorReadings';
-import { alignTimestamp, INITIAL_FIX_CLOCK } from '../../lib/track/fixClock';
+import { alignTimestamp, CLOCK_TOLERANCE_MS, INITIAL_FIX_CLOCK } from '../../lib/track/fixClock';
 import { filterFix, hasPosition, INITIAL_FIX_FILTER, type FilteredFix } from '../../lib/track/fixFilter';
 
 /** What became of one fix. */
 export interface FixEvent {
-  /** As the receiver gave it, but dated by the device's clock. Timestamps increase strictly. */
+  /** As the receiver gave it, but dated by the device's clock. Timestamps increase unless that clock is set back. */
   rawFix: RawFix;
   /** Empty when the fix was dropped. A first fix is held back, and comes with the one that confirms it. */
   filteredFixes: FilteredFix[];
@@ -33,6 +33,11 @@ export function createFixPipeline(): FixPipeline {
 
   return {
     processFixes(fixes, arrivalTimeMs, isLive) {
+      const wasClockSetBack = latestTimestampMs - arrivalTimeMs > 2 * CLOCK_TOLERANCE_MS;
+      if (wasClockSetBack) {
+        filter = INITIAL_FIX_FILTER;
+        latestTimestampMs = -Infinity;
+      }
       const alignedFixes = fixes
         .filter(hasPosition)
         .sort((a, b) => descending(a.timestampMs, b.timestampMs))

@@ -63,7 +63,7 @@ export function createRecordingModule(dependencies: RecordingDependencies): Reco
     status: RecordingStatus,
     route = state.getState().route,
   ): void {
-    const statistics = completeStatistics(openTrack.getTotalsAt(clock.getTimeMs()));
+    const statistics = completeStatistics(openTrack.getCurrentTotals());
     state.setState({ status, tripId: openTrack.tripId, statistics, route });
   }
 
@@ -97,15 +97,13 @@ export function createRecordingModule(dependencies: RecordingDependencies): Reco
 
   function recordFix(fix: FilteredFix): void {
     if (!track) return;
-    if (isRecordingHeadless && !track.isInSegment()) {
-      track.startSegment(Math.max(fix.timestampMs, track.getEndTimeMs() ?? 0));
-    }
+    if (isRecordingHeadless && !track.isInSegment()) track.startSegment(fix.timestampMs);
     const point = track.appendFix(fix, motion.getAttitude(fix.timestampMs));
     if (!point) return;
     const { status, route } = state.getState();
     publishStatus(track, status, extendLiveRoute(route, point));
-    if (fix.timestampMs - lastFlushTimeMs < FLUSH_INTERVAL_MS) return;
-    lastFlushTimeMs = fix.timestampMs;
+    if (point.timestampMs - lastFlushTimeMs < FLUSH_INTERVAL_MS) return;
+    lastFlushTimeMs = point.timestampMs;
     void flushPoints();
   }
 
@@ -113,7 +111,7 @@ export function createRecordingModule(dependencies: RecordingDependencies): Reco
   async function haltRecording(): Promise<void> {
     const { status } = state.getState();
     // Nothing shows that a headless process went on receiving after its last fix.
-    track?.endSegment(isRecordingHeadless ? 0 : clock.getTimeMs());
+    track?.endSegment(isRecordingHeadless ? 'lastPoint' : 'now');
     isRecordingHeadless = false;
     if (track) publishStatus(track, status === 'recording' ? 'paused' : status);
     await inputs.stop();
@@ -122,10 +120,11 @@ export function createRecordingModule(dependencies: RecordingDependencies): Reco
   /** Takes up the newest trip that was left open, or becomes idle. */
   async function recoverOpenTrip(): Promise<void> {
     track = null;
+    lastFlushTimeMs = -Infinity;
     state.setState({ status: 'idle', tripId: null, writeStatus: 'ok' });
     const trip = trips.state.getState().trips.find(({ status }) => status !== 'saved');
     if (!trip) return;
-    track = createOpenTrack(database, trip.id, await readTrackCheckpoint(database, trip.id));
+    track = createOpenTrack(dependencies, trip.id, await readTrackCheckpoint(database, trip.id));
     isRecordingHeadless = trip.status === 'recording' && lifecycle.getVisibility() === 'background';
     publishStatus(track, 'interrupted', EMPTY_LIVE_ROUTE);
   }
@@ -146,7 +145,7 @@ export function createRecordingModule(dependencies: RecordingDependencies): Reco
       await inputs.stop();
       throw error;
     }
-    track = createOpenTrack(database, trip.id, EMPTY_CHECKPOINT);
+    track = createOpenTrack(dependencies, trip.id, EMPTY_CHECKPOINT);
     track.startSegment(Date.parse(trip.startedAt));
     publishStatus(track, 'recording', EMPTY_LIVE_ROUTE);
     return trip.id;
@@ -185,7 +184,7 @@ export function createRecordingModule(dependencies: RecordingDependencies): Reco
       ...state.getState().statistics,
       name: name.trim(),
       status: 'saved',
-      endedAt: toIsoDateTime(openTrack.getEndTimeMs() ?? clock.getTimeMs()),
+      endedAt: toIsoDateTime(openTrack.getEndTimeMs()),
       startPlaceName: await findStartPlaceName(openTrack),
     });
     await recoverOpenTrip().catch(logError);
@@ -237,12 +236,13 @@ export function createRecordingModule(dependencies: RecordingDependencies): Reco
     saveTrip: (name) => enqueue(() => saveTrip(name)),
     discardTrip: () => enqueue(discardTrip),
     flushPoints,
-    getElapsedS: () => (track?.getTotalsAt(clock.getTimeMs()) ?? state.getState().statistics).durationS,
+    getElapsedS: () => (track?.getCurrentTotals() ?? state.getState().statistics).durationS,
     getCurrentPosition() {
       const reading = gps.getCurrentReading();
       if (!track || !reading) return null;
-      const { timestampMs, lat, lon, speedMps } = reading;
-      return { timestampMs, lat, lon, speedMps, distanceM: state.getState().statistics.distanceM };
+      const { lat, lon, speedMps } = reading;
+      const { distanceM } = state.getState().statistics;
+      return { timestampMs: track.toTripTimeMs(reading.timestampMs), lat, lon, speedMps, distanceM };
     },
     acquireRecorderLock: inputs.acquireLock,
     async receiveTaskFixes(fixes) {

@@ -1,5 +1,6 @@
 import type { TrackPoint } from '../../lib/model/trackPoint';
 import type { Attitude } from '../../lib/motion/attitude';
+import { CLOCK_TOLERANCE_MS } from '../../lib/track/fixClock';
 import type { FilteredFix } from '../../lib/track/fixFilter';
 import {
   accumulatePoint,
@@ -7,41 +8,53 @@ import {
   getTotals,
   type TrackTotals,
 } from '../../lib/track/trackStatistics';
-import type { Database } from '../../storage/database';
 import { readTrackPoints, type TrackCheckpoint, type TrackContent } from '../../storage/trackRepository';
+import type { StoreContext } from '../storeContext';
 import { createChunkWriter } from './chunkWriter';
 
 /** The track of the trip that is being recorded: its segments, running totals and write buffer. */
 export interface OpenTrack {
   tripId: string;
-  /** Starts a new segment, and counts time from `timeMs`. */
-  startSegment(timeMs: number): void;
-  /** Stops counting time at `timeMs`, or at the last point if that is later. */
-  endSegment(timeMs: number): void;
+  /** Starts a new segment at `clockTimeMs`. */
+  startSegment(clockTimeMs: number): void;
+  /** Stops counting time. Does nothing outside a segment. */
+  endSegment(end: 'now' | 'lastPoint'): void;
   isInSegment(): boolean;
   /** Returns null, and stores nothing, outside a segment and for a fix from before its start. */
   appendFix(fix: FilteredFix, attitude: Attitude | null): TrackPoint | null;
-  /** `durationS` counts up to `timeMs` while a segment is open. */
-  getTotalsAt(timeMs: number): TrackTotals;
+  getCurrentTotals(): TrackTotals;
   getFirstPoint(): TrackPoint | null;
-  /** The end of the last segment, or the last point of the open one. Null before either. */
-  getEndTimeMs(): number | null;
+  /** The latest of the last point and the last segment boundary. */
+  getEndTimeMs(): number;
+  /** Equal to `clockTimeMs` unless the clock was set back during the trip, whose times only increase. */
+  toTripTimeMs(clockTimeMs: number): number;
   flush(): Promise<void>;
   /** Reads the stored points and adds the buffered ones. Must not overlap a flush. */
   readContent(): Promise<TrackContent>;
 }
 
-export function createOpenTrack(database: Database, tripId: string, checkpoint: TrackCheckpoint): OpenTrack {
+export function createOpenTrack(
+  { database, services: { clock } }: StoreContext,
+  tripId: string,
+  checkpoint: TrackCheckpoint,
+): OpenTrack {
   const writer = createChunkWriter(database, tripId, checkpoint.nextChunkIndex);
   let { firstPoint, lastPoint } = checkpoint;
   let accumulator = createAccumulator(checkpoint.totals);
   let closedDurationS = checkpoint.totals.durationS;
   let segmentStartMs: number | null = null;
-  let endTimeMs = lastPoint?.timestampMs ?? null;
+  let endTimeMs = lastPoint?.timestampMs ?? -Infinity;
+  let clockCorrectionMs = 0;
   let isSegmentEmpty = true;
 
-  function getTotalsAt(timeMs: number): TrackTotals {
-    const openDurationS = segmentStartMs === null ? 0 : Math.max(0, timeMs - segmentStartMs) / 1000;
+  function toTripTimeMs(clockTimeMs: number): number {
+    const rewindMs = endTimeMs - (clock.getTimeMs() + clockCorrectionMs);
+    if (rewindMs > 2 * CLOCK_TOLERANCE_MS) clockCorrectionMs += rewindMs;
+    return clockTimeMs + clockCorrectionMs;
+  }
+
+  function getTotalsAt(tripTimeMs: number): TrackTotals {
+    const openDurationS = segmentStartMs === null ? 0 : Math.max(0, tripTimeMs - segmentStartMs) / 1000;
     return { ...getTotals(accumulator), durationS: closedDurationS + openDurationS };
   }
 
@@ -52,13 +65,14 @@ export function createOpenTrack(database: Database, tripId: string, checkpoint: 
 
   return {
     tripId,
-    startSegment(timeMs) {
-      segmentStartMs = timeMs;
+    startSegment(clockTimeMs) {
+      segmentStartMs = Math.max(toTripTimeMs(clockTimeMs), endTimeMs);
+      endTimeMs = segmentStartMs;
       isSegmentEmpty = true;
     },
-    endSegment(timeMs) {
+    endSegment(end) {
       if (segmentStartMs === null) return;
-      endTimeMs = Math.max(timeMs, segmentStartMs, endTimeMs ?? -Infinity);
+      if (end === 'now') endTimeMs = Math.max(toTripTimeMs(clock.getTimeMs()), endTimeMs);
       const totals = getTotalsAt(endTimeMs);
       closedDurationS = totals.durationS;
       segmentStartMs = null;
@@ -66,7 +80,8 @@ export function createOpenTrack(database: Database, tripId: string, checkpoint: 
     },
     isInSegment: () => segmentStartMs !== null,
     appendFix(fix, attitude) {
-      const { timestampMs, lat, lon, speedMps, courseDeg, accuracyM, accelG } = fix;
+      const { lat, lon, speedMps, courseDeg, accuracyM, accelG } = fix;
+      const timestampMs = toTripTimeMs(fix.timestampMs);
       if (segmentStartMs === null || timestampMs < segmentStartMs) return null;
       if (lastPoint && timestampMs <= lastPoint.timestampMs) return null;
 
@@ -90,9 +105,10 @@ export function createOpenTrack(database: Database, tripId: string, checkpoint: 
       isSegmentEmpty = false;
       return point;
     },
-    getTotalsAt,
+    getCurrentTotals: () => getTotalsAt(toTripTimeMs(clock.getTimeMs())),
     getFirstPoint: () => firstPoint,
     getEndTimeMs: () => endTimeMs,
+    toTripTimeMs,
     flush: writer.flush,
     async readContent() {
       const { points, unreadableChunkCount } = await readTrackPoints(database, tripId);

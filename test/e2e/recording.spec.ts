@@ -1,0 +1,49 @@
+import { expect, type Page } from '@playwright/test';
+
+import { changeScenario, openApp, pressButton, relaunchApp, test } from '../support/preview';
+import { startTripInPreview, waitForPointCount } from '../support/previewRecording';
+
+const SPEED_MPS = 10;
+
+const readStatistics = (page: Page) =>
+  page.evaluate(() => window.wakereel!.runtime.recording.state.getState().statistics);
+
+test('a trip from Start to Trip Detail shows its route and its distance within 2%', async ({ page }) => {
+  await openApp(page, { boat: 'steady', speedKmh: 36, units: 'kmh', timeScale: 30 });
+  await startTripInPreview(page, 150);
+  await pressButton(page, 'Stop');
+  await page.getByLabel('Name', { exact: true }).fill('Morning run');
+  await pressButton(page, 'Save Trip');
+
+  await expect(page.getByRole('heading', { name: 'Morning run' })).toBeVisible();
+  await expect(page.getByTestId('map.surface')).toHaveAttribute('aria-busy', 'false');
+  const { durationS } = await page.evaluate(() => window.wakereel!.runtime.trips.state.getState().trips[0]!);
+  const shownDistanceKm = Number(await page.getByTestId('tripDetail.distance').innerText());
+  expect(Math.abs((shownDistanceKm * 1000) / (SPEED_MPS * durationS) - 1)).toBeLessThan(0.02);
+});
+
+test('acceptance check 11: after a kill, Resume or Save is offered with under 5 s lost', async ({ page }) => {
+  await openApp(page, { boat: 'steady', speedKmh: 36, timeScale: 10 });
+  await startTripInPreview(page, 30);
+  await changeScenario(page, { gps: 'lost' });
+  const beforeKill = await readStatistics(page);
+  await relaunchApp(page);
+
+  const sheet = page.getByRole('dialog', { name: 'Your trip was interrupted' });
+  await expect(sheet.getByRole('button', { name: 'Resume' })).toBeVisible();
+  await expect(sheet.getByRole('button', { name: 'Save' })).toBeVisible();
+  expect(beforeKill.distanceM - (await readStatistics(page)).distanceM).toBeLessThan(5 * SPEED_MPS);
+});
+
+test('a trip that was killed at the name prompt resumes', async ({ page }) => {
+  await openApp(page, { boat: 'steady', timeScale: 10 });
+  await startTripInPreview(page, 10);
+  await pressButton(page, 'Stop');
+  await page.getByRole('dialog', { name: 'Name your trip' }).waitFor();
+  const { pointCount } = await readStatistics(page);
+  await relaunchApp(page);
+
+  await pressButton(page, 'Resume');
+  await waitForPointCount(page, pointCount + 5);
+  await expect(page.getByTestId('recording.status')).toHaveText(/Recording/);
+});
