@@ -18,7 +18,7 @@ test('a trip from Start to Trip Detail shows its route and its distance within 2
   await expect(page.getByRole('heading', { name: 'Morning run' })).toBeVisible();
   await expect(page.getByTestId('map.surface')).toHaveAttribute('aria-busy', 'false');
   const { durationS } = await page.evaluate(() => window.wakereel!.runtime.trips.state.getState().trips[0]!);
-  const shownDistanceKm = Number(await page.getByTestId('tripDetail.distance').innerText());
+  const shownDistanceKm = Number(await page.getByTestId('trip.distance').innerText());
   expect(Math.abs((shownDistanceKm * 1000) / (SPEED_MPS * durationS) - 1)).toBeLessThan(0.02);
 });
 

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../../hooks/useRuntime';
@@ -6,7 +6,7 @@ import { useSetting } from '../../hooks/useSetting';
 import { useTripWaypoints } from '../../hooks/useTripWaypoints';
 import type { Insets } from '../../map/camera';
 import { RouteMap } from '../../map/RouteMap';
-import { getWaypointTitle } from '../waypoints/waypointText';
+import { useWaypointPins } from '../trips/useWaypointPins';
 import { useRecording } from './useRecording';
 
 interface RecordingMapProps {
@@ -25,10 +25,7 @@ export function RecordingMap({ tripId, isFollowing, ...props }: RecordingMapProp
   const maxSpeedMps = useRecording(({ statistics }) => statistics.maxSpeedMps);
   const position = useStore(gps.state, ({ lastPosition }) => lastPosition);
   const { waypoints } = useTripWaypoints(tripId);
-  const pins = useMemo(
-    () => waypoints.map((waypoint) => ({ ...waypoint, label: getWaypointTitle(waypoint) })),
-    [waypoints],
-  );
+  const pins = useWaypointPins(waypoints);
   const routeEnd = tail.at(-1);
 
   return (
