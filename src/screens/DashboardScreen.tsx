@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { LandscapePanels, PortraitPanels } from '../features/gauges/DashboardPanels';
+import { useHeaderFitsBadge } from '../features/gauges/gaugeSizes';
 import { GpsBadge } from '../features/gauges/GpsBadge';
 import { StartActions } from '../features/gauges/StartActions';
 import { useLiveSensors } from '../features/gauges/useLiveSensors';
@@ -11,10 +12,11 @@ import { useIsLandscape } from '../ui/useIsLandscape';
 export function DashboardScreen(): ReactElement {
   useLiveSensors();
   const isLandscape = useIsLandscape();
+  const isBadgeInHeader = useHeaderFitsBadge('short');
   return (
     <ScreenLayout
       title={translate('common.tabs.Dashboard')}
-      headerAction={<GpsBadge />}
+      headerAction={isBadgeInHeader && <GpsBadge />}
       footer={!isLandscape && <StartActions />}
       isScrollable={!isLandscape}
       isFullWidth={isLandscape}

@@ -5,10 +5,17 @@ import { SPACE } from '../../theme/metrics';
 import { Card } from '../../ui/Card';
 import { Compass } from './Compass';
 import { AccelerationFigure, HeadingFigure } from './LiveFigures';
-import { useControlSize, useFigureScale } from './gaugeSizes';
+import { useGaugeSize, useFigureScale } from './gaugeSizes';
 
 /** The widths hold the longest figures, so that the tiles do not resize as readings change. */
 const SIZES = {
+  large: {
+    variant: 'figureLg',
+    compassSize: 84,
+    headingWidth: 370,
+    accelerationWidth: 190,
+    padding: SPACE.lg,
+  },
   regular: {
     variant: 'figureMd',
     compassSize: 48,
@@ -27,7 +34,7 @@ const SIZES = {
 
 /** The tiles stack when enlarged text no longer fits in one row. */
 export function CourseTiles(): ReactElement {
-  const { variant, compassSize, headingWidth, accelerationWidth, padding } = SIZES[useControlSize()];
+  const { variant, compassSize, headingWidth, accelerationWidth, padding } = SIZES[useGaugeSize()];
   const figureScale = useFigureScale();
   return (
     <View style={styles.row}>

@@ -4,6 +4,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../theme/metrics';
 import { AttitudeCard } from './AttitudeCard';
 import { CourseTiles } from './CourseTiles';
+import { useGaugeSize, useHeaderFitsBadge } from './gaugeSizes';
+import { GpsBadge } from './GpsBadge';
 import { LocationAccessNotice } from './LocationAccessNotice';
 import { SpeedDial } from './SpeedDial';
 import { StartActions } from './StartActions';
@@ -16,8 +18,14 @@ function CoursePanel(): ReactElement {
 
 /** One column for a scrolling parent. The dial takes most of the spare height. */
 export function PortraitPanels(): ReactElement {
+  const isBadgeInHeader = useHeaderFitsBadge('short');
   return (
     <View style={styles.column}>
+      {!isBadgeInHeader && (
+        <View style={styles.badge}>
+          <GpsBadge />
+        </View>
+      )}
       <SpeedDial style={styles.portraitDial} />
       <CoursePanel />
       <AttitudeCard style={styles.card} />
@@ -25,16 +33,18 @@ export function PortraitPanels(): ReactElement {
   );
 }
 
-/** The dial and the actions stay in view, and the other gauges scroll beside them. */
+/** The dial stays in view, and the other gauges scroll beside it. A narrow dial needs its whole column. */
 export function LandscapePanels(): ReactElement {
+  const isCompact = useGaugeSize() === 'compact';
   return (
     <View style={styles.row}>
       <View style={styles.half}>
         <SpeedDial style={styles.landscapeDial} />
-        <StartActions />
+        {!isCompact && <StartActions />}
       </View>
       <View style={styles.half}>
         <ScrollView contentContainerStyle={styles.column}>
+          {isCompact && <StartActions />}
           <CoursePanel />
           <AttitudeCard style={styles.card} />
         </ScrollView>
@@ -49,5 +59,6 @@ const styles = StyleSheet.create({
   half: { flex: 1, gap: SPACE.sm },
   portraitDial: { flexGrow: 1.6, flexBasis: 160, marginBottom: SPACE.xs },
   landscapeDial: { flex: 1, minHeight: 0 },
+  badge: { alignSelf: 'flex-start' },
   card: { flexGrow: 1 },
 });

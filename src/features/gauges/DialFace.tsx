@@ -14,7 +14,8 @@ const CENTER = DIAL_SIZE.width / 2;
 const ARC_RADIUS = 151;
 const ARC_WIDTH = 16;
 const TICK_RADIUS = 136;
-const LABEL_RADIUS = 111;
+const LABEL_RADIUS = 116;
+const LABEL_INSET_PER_DIGIT = 3;
 const LABEL_FONT_SIZE = 17;
 const SWEEP_DEG = 240;
 const ARC_LENGTH = ARC_RADIUS * SWEEP_DEG * RADIANS_PER_DEGREE;
@@ -45,7 +46,10 @@ const DialScale = memo(function DialScale({ fullScale }: { fullScale: number }):
       {listDialTicks(fullScale).map(({ fraction, label }) => {
         const outer = locatePoint(fraction, TICK_RADIUS);
         const inner = locatePoint(fraction, TICK_RADIUS - (label === null ? 5 : 11));
-        const labelCenter = locatePoint(fraction, LABEL_RADIUS);
+        const labelCenter = locatePoint(
+          fraction,
+          LABEL_RADIUS - LABEL_INSET_PER_DIGIT * (label?.length ?? 0),
+        );
         return (
           <G key={fraction}>
             <Line
@@ -85,7 +89,7 @@ interface DialFaceProps {
 /** The arc moves on the UI thread. Reanimated skips the animation when the user prefers reduced motion. */
 export function DialFace({ speed, fullScale }: DialFaceProps): ReactElement {
   const { colors } = useTheme();
-  // Android draws nothing for a dash of length 0, so the minimum keeps the round cap visible at rest.
+  // The minimum length keeps the round cap visible at rest.
   const targetLength = Math.max(0.1, Math.min(1, (speed ?? 0) / fullScale) * ARC_LENGTH);
   const length = useSharedValue(targetLength);
   const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: ARC_LENGTH - length.get() }));

@@ -3,15 +3,19 @@ import { useStore } from 'zustand';
 
 import { useRuntime } from '../../hooks/useRuntime';
 import { translate } from '../../i18n/translate';
+import { SPACE } from '../../theme/metrics';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { StartHoleshotButton } from '../holeshots/StartHoleshotButton';
 import { useStartTrip } from '../recording/useStartTrip';
-import { useControlSize } from './gaugeSizes';
+import { useGaugeSize } from './gaugeSizes';
 import { useLocationAccess } from './useGps';
 
+/** Lets both buttons share a row on a 320 dp screen. */
+const COMPACT_PROPS = { size: 'compact', style: { paddingHorizontal: SPACE.sm } } as const;
+
 export function StartActions(): ReactElement {
-  const size = useControlSize();
+  const sizeProps = useGaugeSize() === 'compact' ? COMPACT_PROPS : {};
   const { startTrip, isStarting } = useStartTrip();
   const isTripOpen = useStore(useRuntime().recording.state, ({ status }) => status !== 'idle');
   const access = useLocationAccess();
@@ -24,12 +28,12 @@ export function StartActions(): ReactElement {
         label={translate(isTripOpen ? 'dashboard.openTrip' : 'dashboard.startTrip')}
         icon={isTripOpen ? 'map-marker-path' : 'record-circle-outline'}
         variant="primary"
-        size={size}
+        {...sizeProps}
         isDisabled={isBlocked && !isTripOpen}
         isBusy={isStarting}
         onPress={startTrip}
       />
-      <StartHoleshotButton isDisabled={isBlocked} />
+      <StartHoleshotButton {...sizeProps} isDisabled={isBlocked} />
     </ButtonRow>
   );
 }

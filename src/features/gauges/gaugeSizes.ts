@@ -7,15 +7,23 @@ import { useIsLandscape } from '../../ui/useIsLandscape';
 
 /** The width of a Dashboard column, with its margins, at which two regular tiles or buttons share a row. */
 const MIN_REGULAR_WIDTH = 372;
+const MIN_TABLET_SIDE = 600;
+/** The window widths at which the Dashboard's title shares a row with the full and the short GPS badge. */
+const MIN_HEADER_WIDTH = { full: 340, short: 310 };
 
-export function useControlSize(): 'compact' | 'regular' {
-  const { width, fontScale } = useWindowDimensions();
+export function useGaugeSize(): 'compact' | 'regular' | 'large' {
+  const { width, height, fontScale } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const columnWidth = (width - left - right) / (useIsLandscape() ? 2 : 1);
-  return columnWidth / fontScale < MIN_REGULAR_WIDTH ? 'compact' : 'regular';
+  if (columnWidth / fontScale < MIN_REGULAR_WIDTH) return 'compact';
+  return Math.min(width, height) < MIN_TABLET_SIDE ? 'regular' : 'large';
 }
 
-/** The factor by which the system's text size enlarges a gauge's figure. */
+/** The factor by which the system's text size enlarges a gauge's figure or a screen's title. */
 export function useFigureScale(): number {
   return clampValue(useWindowDimensions().fontScale, 1, getMaxFontScale('figureSm'));
+}
+
+export function useHeaderFitsBadge(badgeLength: keyof typeof MIN_HEADER_WIDTH): boolean {
+  return useWindowDimensions().width / useFigureScale() >= MIN_HEADER_WIDTH[badgeLength];
 }

@@ -7,9 +7,12 @@ export const dashboard = {
   heading: 'Heading',
   acceleration: 'Acceleration',
   gps: {
-    good: 'GPS good · %{accuracyM} m',
-    fair: 'GPS fair · %{accuracyM} m',
-    poor: 'GPS poor · %{accuracyM} m',
+    full: {
+      good: 'GPS good · %{accuracyM} m',
+      fair: 'GPS fair · %{accuracyM} m',
+      poor: 'GPS poor · %{accuracyM} m',
+    },
+    short: { good: 'GPS good', fair: 'GPS fair', poor: 'GPS poor' },
     searching: 'Finding GPS',
     lost: 'No GPS fix',
     off: 'GPS off',
