@@ -21,8 +21,8 @@ import { useFigureScale } from './gaugeSizes';
 
 /** `width` holds the longest figure, so that the row keeps its layout as the readings change. */
 const AXES = {
-  rollDeg: { labelKey: 'dashboard.attitude.roll', getDirection: getRollDirection, width: 72 },
-  pitchDeg: { labelKey: 'dashboard.attitude.pitch', getDirection: getPitchDirection, width: 104 },
+  rollDeg: { labelKey: 'dashboard.attitude.roll', getDirection: getRollDirection, width: 68 },
+  pitchDeg: { labelKey: 'dashboard.attitude.pitch', getDirection: getPitchDirection, width: 100 },
 } as const;
 
 function AngleFigure({ axis }: { axis: keyof typeof AXES }): ReactElement {
@@ -103,7 +103,7 @@ export function AttitudeCard({ style }: { style?: StyleProp<ViewStyle> }): React
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: 'hidden' },
-  picture: { flexGrow: 1, minHeight: 104 },
+  picture: { flexGrow: 1, minHeight: 96 },
   tag: { position: 'absolute', top: SPACE.sm, left: SPACE.sm },
   readout: {
     flexDirection: 'row',

@@ -35,7 +35,7 @@ export const dashboard = {
     noSummary: 'Boat: no roll or pitch reading',
     notCalibrated: 'Not calibrated',
     calibrate: 'Calibrate Level',
-    calibrated: 'Level calibrated. This position now reads 0°.',
+    calibrated: 'Level calibrated.',
     noSensorTitle: 'No motion sensor',
     noSensorMessage: 'This phone cannot measure roll and pitch.',
   },

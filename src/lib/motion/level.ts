@@ -22,12 +22,16 @@ function createLevel(gravity: DeviceVector, isEstimated: boolean): Level {
 
 const FLAT_LEVEL = createLevel(FLAT_GRAVITY, false);
 
-/**
- * Offsets of zero are the default and describe a flat phone. Applied to a phone in a holder or a hand, they
- * would stand the boat on its stern, so `restingGravity` counts as level until the user calibrates.
- */
-export function resolveLevel(offsets: LevelOffsets, restingGravity: DeviceVector = FLAT_GRAVITY): Level {
+/** Returns null for offsets of zero, which are the default: a real sensor never calibrates to exactly that. */
+export function parseCalibratedLevel(offsets: LevelOffsets): Level | null {
   const isCalibrated = offsets.levelOffsetRoll !== 0 || offsets.levelOffsetPitch !== 0;
-  if (isCalibrated) return createLevel(convertOffsetsToGravity(offsets), false);
+  return isCalibrated ? createLevel(convertOffsetsToGravity(offsets), false) : null;
+}
+
+/**
+ * The level of an uncalibrated phone. Measuring a phone in a holder or a hand against a flat one would stand
+ * the boat on its stern, so its resting position counts as level.
+ */
+export function estimateLevel(restingGravity: DeviceVector = FLAT_GRAVITY): Level {
   return isPhoneFlat(restingGravity) ? FLAT_LEVEL : createLevel(normalizeVector(restingGravity), true);
 }

@@ -39,5 +39,11 @@ export function projectOntoPlane(vector: DeviceVector, normal: DeviceVector): De
 
 /** `vectors` must not be empty. */
 export function computeMeanVector(vectors: readonly DeviceVector[]): DeviceVector {
-  return scaleVector(vectors.reduce(addVectors, ZERO_VECTOR), 1 / vectors.length);
+  const sum = { ...ZERO_VECTOR };
+  for (const { x, y, z } of vectors) {
+    sum.x += x;
+    sum.y += y;
+    sum.z += z;
+  }
+  return scaleVector(sum, 1 / vectors.length);
 }

@@ -5,7 +5,7 @@ import { logError } from '../../lib/async/logError';
 import type { DeviceVector, MotionSample } from '../../lib/model/sensorReadings';
 import { CHECK_WINDOW_MS, checkGpsAcceleration } from '../../lib/motion/accelerationCheck';
 import { computeAttitude, convertGravityToOffsets, type Attitude } from '../../lib/motion/attitude';
-import { resolveLevel, type Level } from '../../lib/motion/level';
+import { estimateLevel, parseCalibratedLevel, type Level } from '../../lib/motion/level';
 import { createMotionHistory, MAX_SAMPLE_GAP_MS, type MotionFrame } from '../../lib/motion/motionHistory';
 import type { CancelTimer } from '../../services/clock';
 import type { SettingsStore } from '../settingsStore';
@@ -54,9 +54,14 @@ export function createMotionModule({ services, settings }: MotionDependencies): 
   let unsubscribeFromSensor: Unsubscribe | undefined;
   let cancelSilenceTimer: CancelTimer | undefined;
   let isAxisConfirmed = false;
+  let calibratedLevel = parseCalibratedLevel(settings.state.getState());
+
+  settings.state.subscribe((offsets) => {
+    calibratedLevel = parseCalibratedLevel(offsets);
+  });
 
   const getLevel = (frame = history.getLatestFrame()): Level =>
-    resolveLevel(settings.state.getState(), frame?.restingGravity);
+    calibratedLevel ?? estimateLevel(frame?.restingGravity);
 
   function publishFrame(frame: MotionFrame): void {
     const { axes, isEstimated } = getLevel(frame);

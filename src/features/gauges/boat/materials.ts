@@ -18,7 +18,7 @@ const DAY_COLORS = {
   foam: '#FFFFFF',
 };
 const NIGHT_COLORS = {
-  sky: '#0A1826',
+  sky: '#0E2740',
   farWater: '#24608F',
   nearWater: '#123A5E',
   shadow: '#04101C',
