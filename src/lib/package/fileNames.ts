@@ -21,7 +21,7 @@ const MEDIA_EXTENSIONS = {
 
 export type MediaKind = Exclude<MediaNote['kind'], 'text'>;
 
-const getExtension = (path: string): string => path.slice(path.lastIndexOf('.') + 1).toLowerCase();
+const getExtension = (path: string): string => /\.(\w+)$/.exec(path)?.[1]?.toLowerCase() ?? '';
 
 /** Returns a known extension whatever `path` holds, since a package is not trusted. */
 export function selectMediaExtension(kind: MediaKind, path: string): string {

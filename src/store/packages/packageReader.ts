@@ -70,13 +70,13 @@ export async function openPackage(
       const destination: FilePath = `${stagingDirectory}/${MANIFEST_FILE_NAME}`;
       await extractEntries([{ entry: manifestEntry, destination }], { signal });
       const parser = createManifestParser();
-      const passCheckpoint = createCheckpoint(signal);
+      const awaitCheckpoint = createCheckpoint(signal);
       let parsedBytes = 0;
       for await (const bytes of fileReader.readChunks(destination)) {
         parser.pushChunk(bytes);
         parsedBytes += bytes.length;
         onProgress?.(parsedBytes / manifestEntry.sizeBytes);
-        await passCheckpoint();
+        await awaitCheckpoint();
       }
       // The points need less space in storage than this frees.
       await files.remove(destination);

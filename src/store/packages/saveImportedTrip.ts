@@ -75,25 +75,25 @@ export async function saveImportedTrip(
 ): Promise<{ missingMediaCount: number }> {
   const { database, pendingOperations, overviews, trips } = dependencies;
   const tripId = entity.id;
-  const passCheckpoint = createCheckpoint(signal);
+  const awaitCheckpoint = createCheckpoint(signal);
   const savedNotes: MediaNote[] = [];
 
   await pendingOperations.createGroup(getTripRecordGroup(database, tripId), async () => {
     for (const note of notes) {
-      await passCheckpoint();
+      await awaitCheckpoint();
       const savedNote = await adoptNoteFiles(dependencies, tripId, note, stagedFiles);
       if (savedNote) savedNotes.push(savedNote);
     }
     for (const startIndex of range(0, points.length, POINTS_PER_WRITE)) {
       onProgress?.(startIndex / points.length);
-      await passCheckpoint();
+      await awaitCheckpoint();
       await writeTrackPoints(database, tripId, points.slice(startIndex, startIndex + POINTS_PER_WRITE));
     }
     await getWaypointCollection(database, tripId).writeMany(
       waypoints.map((waypoint) => [waypoint.id, { ...waypoint, tripId }]),
     );
     await getNoteCollection(database, tripId).writeMany(savedNotes.map((note) => [note.id, note]));
-    await passCheckpoint();
+    await awaitCheckpoint();
     await overviews.writeOverview(tripId, points);
     throwIfCancelled(signal);
     await trips.addTrip({ ...entity, pointCount: points.length, sharedCode: null, shareExpiresAt: null });

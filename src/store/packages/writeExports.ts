@@ -44,16 +44,16 @@ async function writeTrackDocument(
   { trip, formatter, path }: { trip: Trip; formatter: TrackFormatter; path: FilePath },
   { onProgress, signal }: TaskOptions,
 ): Promise<{ pointCount: number; unreadableRecordCount: number }> {
-  const passCheckpoint = createCheckpoint(signal);
+  const awaitCheckpoint = createCheckpoint(signal);
   const counts = { pointCount: 0, unreadableRecordCount: 0 };
   await files.appendText(path, formatter.startText);
   await readTrackInBatches(database, trip.id, async ({ points, unreadableChunkCount }) => {
-    await passCheckpoint();
+    await awaitCheckpoint();
     await files.appendText(path, formatter.formatBatch(points));
     counts.pointCount += points.length;
     counts.unreadableRecordCount += unreadableChunkCount;
     onProgress?.(counts.pointCount / Math.max(trip.pointCount, counts.pointCount, 1));
-    await passCheckpoint();
+    await awaitCheckpoint();
   });
   await files.appendText(path, formatter.endText);
   return counts;
