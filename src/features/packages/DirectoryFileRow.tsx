@@ -5,12 +5,10 @@ import { translate } from '../../i18n/translate';
 import { getExportFormat } from '../../lib/package/fileNames';
 import type { DirectoryFile } from '../../services/exportDirectory';
 import { SPACE } from '../../theme/metrics';
-import { IconButton } from '../../ui/IconButton';
+import { Button } from '../../ui/Button';
 import { FileSummary } from './FileSummary';
+import { TILE_SIZE } from './IconSummary';
 import { useShareFile } from './useShareFile';
-
-/** Below this width for the name, the buttons move to their own line. */
-const MIN_SUMMARY_WIDTH = 190;
 
 interface DirectoryFileRowProps {
   file: DirectoryFile;
@@ -21,37 +19,33 @@ export function DirectoryFileRow({ file, onImport }: DirectoryFileRowProps): Rea
   const { isSharing, shareFile } = useShareFile(file);
   return (
     <View style={styles.row}>
-      <View style={styles.summary}>
-        <FileSummary file={file} />
-      </View>
+      <FileSummary file={file} />
       <View style={styles.actions}>
+        <Button
+          label={translate('packages.share.shortAction')}
+          aria-label={translate('packages.share.shareFile', { name: file.name })}
+          icon="share-variant-outline"
+          variant="link"
+          size="compact"
+          isBusy={isSharing}
+          onPress={shareFile}
+        />
         {getExportFormat(file.name) === 'zip' && (
-          <IconButton
-            label={translate('packages.import.importFile', { name: file.name })}
+          <Button
+            label={translate('packages.import.action')}
+            aria-label={translate('packages.import.importFile', { name: file.name })}
             icon="tray-arrow-down"
+            variant="link"
+            size="compact"
             onPress={() => onImport(file)}
           />
         )}
-        <IconButton
-          label={translate('packages.share.shareFile', { name: file.name })}
-          icon="share-variant-outline"
-          isDisabled={isSharing}
-          onPress={shareFile}
-        />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: SPACE.sm,
-    paddingVertical: SPACE.md,
-  },
-  summary: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_SUMMARY_WIDTH },
-  actions: { flexDirection: 'row', gap: SPACE.sm },
+  row: { paddingTop: SPACE.md },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xl, marginLeft: TILE_SIZE + SPACE.md },
 });

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../../hooks/useRuntime';
@@ -8,7 +7,6 @@ import { translate } from '../../i18n/translate';
 import type { ExportFormat } from '../../lib/package/fileNames';
 import type { ExportResult } from '../../store/packages/createPackageModule';
 import type { PackageSubject } from '../../store/packages/packageContext';
-import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
@@ -18,6 +16,7 @@ import { DirectoryLocation } from './DirectoryLocation';
 import { FileSummary } from './FileSummary';
 import { FormatOptions } from './FormatOptions';
 import { IconSummary } from './IconSummary';
+import { SuccessBadge } from './SuccessBadge';
 import { TaskProgress } from './TaskProgress';
 import { useExportDirectory, type ExportDirectoryView } from './useExportDirectory';
 import { usePackageTask } from './usePackageTask';
@@ -43,10 +42,8 @@ function ExportSummary({ result, directoryView, onDone }: ExportSummaryProps): R
   const { isSharing, shareFile } = useShareFile(file);
   return (
     <>
+      <SuccessBadge label={translate('packages.export.succeeded')} />
       <Card>
-        <View role="alert" style={{ alignItems: 'flex-start' }}>
-          <Badge tone="good" icon="check" label={translate('packages.export.succeeded')} />
-        </View>
         <FileSummary file={file} />
         <DirectoryLocation view={directoryView} />
       </Card>

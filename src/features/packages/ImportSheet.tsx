@@ -1,31 +1,36 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { useTrip } from '../../hooks/useTrip';
 import { translate } from '../../i18n/translate';
 import type { ImportResult } from '../../store/packages/importArchive';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
+import { TripSummaryCard } from '../trips/TripSummaryCard';
 import { describePackageError } from './describePackageError';
 import { IconSummary } from './IconSummary';
+import { SuccessBadge } from './SuccessBadge';
 import { TaskProgress } from './TaskProgress';
 import type { PackageImport } from './usePackageImport';
 
 function ImportSummary({ result }: { result: ImportResult }): ReactElement {
-  const { type, name, isCopy, missingMediaCount } = result;
+  const { type, id, name, isCopy, missingMediaCount } = result;
+  const trip = useTrip(id);
   return (
     <>
-      <View role="alert">
+      <SuccessBadge label={translate(`packages.import.succeeded.${type}`)} />
+      {type === 'trip' && trip ? (
+        <TripSummaryCard trip={trip} />
+      ) : (
         <Card>
           <IconSummary
-            icon="check"
-            tone="good"
+            icon="timer-outline"
             title={name}
-            detail={translate(`packages.import.succeeded.${type}`)}
+            detail={translate('packages.import.holeshotLocation')}
           />
         </Card>
-      </View>
+      )}
       {isCopy && <Notice tone="info" icon="content-copy" message={translate('packages.import.copy')} />}
       {missingMediaCount > 0 && (
         <Notice
@@ -44,7 +49,7 @@ export function ImportSheet({ packageImport }: { packageImport: PackageImport })
     <Sheet
       isOpen={isSheetOpen}
       isDismissible={state.status !== 'running'}
-      title={translate('packages.import.sheetTitle')}
+      title={translate('packages.import.action')}
       subtitle={fileName}
       onClose={closeSheet}
       onClosed={handleSheetClosed}

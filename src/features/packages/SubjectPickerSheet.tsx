@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { useRuntime } from '../../hooks/useRuntime';
 import { translate } from '../../i18n/translate';
+import { toSearchKey } from '../../lib/text/searchKey';
 import type { PackageSubject } from '../../store/packages/packageContext';
 import { AppText } from '../../ui/AppText';
 import { ActionRow } from '../../ui/ListRow';
@@ -40,7 +41,8 @@ export function SubjectPickerSheet({ type, onClosed }: SubjectPickerSheetProps):
   const [subject, setSubject] = useState<PackageSubject | null>(null);
   const [query, setQuery] = useState('');
   const entities = useSavedEntities(type);
-  const matches = entities.filter(({ name }) => name.toLowerCase().includes(query.trim().toLowerCase()));
+  const queryKey = toSearchKey(query.trim());
+  const matches = entities.filter(({ name }) => toSearchKey(name).includes(queryKey));
 
   function pickSubject(id: string): void {
     setSubject({ type, id });

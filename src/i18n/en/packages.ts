@@ -4,15 +4,15 @@ export const packages = {
   fileDetails: '%{size} · %{date}',
   import: {
     heading: 'Import a package',
-    description:
-      'Add a trip or holeshot from a .zip file that Wakereel exported. Nothing you have is replaced.',
+    description: 'A trip or holeshot, from a Wakereel .zip file. Nothing you have is replaced.',
     chooseFile: 'Choose file',
     chooseAnother: 'Choose another file',
+    action: 'Import',
     importFile: 'Import %{name}',
-    sheetTitle: 'Import',
     progress: 'Importing…',
     succeeded: { trip: 'Trip imported', holeshot: 'Holeshot imported' },
     open: { trip: 'Open trip', holeshot: 'Open holeshot' },
+    holeshotLocation: 'Now in your Holeshots list',
     copy: 'You already had this one, so it was added as a separate copy.',
     missingMedia: {
       one: '1 photo, video or voice memo was missing from the file. Everything else was imported.',
@@ -53,6 +53,7 @@ export const packages = {
   },
   share: {
     action: 'Share file',
+    shortAction: 'Share',
     shareFile: 'Share %{name}',
     failed: 'That file could not be shared. Check that it is still there and the phone has free space.',
   },

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import type { TrackPoint } from '../model/trackPoint';
 import { manifestHeaderSchema, type Manifest } from './manifest';
-import { parsePoints } from './packagedPoints';
+import { createPointParser } from './packagedPoints';
 import { PackageError } from './packageError';
 import { checkEntryCount, checkPointCount } from './packageLimits';
 
@@ -44,6 +44,7 @@ function checkPointOrder(previous: TrackPoint | undefined, point: TrackPoint): v
  */
 export function createManifestParser(): ManifestParser {
   const decoder = new TextDecoder('utf-8', { fatal: true });
+  const parsePoints = createPointParser();
   const headerParts: string[] = [];
   const points: TrackPoint[] = [];
   let section: 'beforePoints' | 'points' | 'afterPoints' = 'beforePoints';

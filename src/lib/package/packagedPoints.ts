@@ -22,8 +22,6 @@ const packagedPointSchema = z.object({
   pitchDeg: angleSchema,
 });
 
-const packagedPointsSchema = z.array(packagedPointSchema);
-
 type PackagedPoint = z.infer<typeof packagedPointSchema>;
 
 function encodePoint(point: TrackPoint): PackagedPoint {
@@ -44,7 +42,9 @@ export function formatPoints(points: readonly TrackPoint[]): string {
   return JSON.stringify(points.map(encodePoint)).slice(1, -1);
 }
 
-/** The inverse of `formatPoints`. Throws unless `elementsText` holds valid points only. */
-export function parsePoints(elementsText: string): TrackPoint[] {
-  return packagedPointsSchema.parse(JSON.parse(`[${elementsText}]`)).map(decodePoint);
+/** Returns the inverse of `formatPoints`, which throws unless `elementsText` holds valid points only. */
+export function createPointParser(): (elementsText: string) => TrackPoint[] {
+  // Validation is most of an import's time unless the schema is compiled. Done here to keep it out of start-up.
+  const pointsSchema = z.compile(z.array(packagedPointSchema));
+  return (elementsText) => pointsSchema.parse(JSON.parse(`[${elementsText}]`)).map(decodePoint);
 }
