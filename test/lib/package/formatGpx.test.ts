@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
 import type { TrackPoint } from '../../../src/lib/model/trackPoint';
 import { createGpxFormatter } from '../../../src/lib/package/formatGpx';
 import { buildEntries } from '../../../src/lib/waypoints/waypointEntry';
@@ -17,7 +20,8 @@ const formatPoint = (fields: Partial<TrackPoint>) =>
   formatDocument(buildTripSeed(), [[{ ...buildPoints(1)[0]!, ...fields }]]);
 
 test('a trip gives metadata, waypoints and a track, in the order of the schema', () => {
-  expect(formatDocument(buildTripSeed({}, 2))).toMatchSnapshot();
+  const expectedText = readFileSync(join(__dirname, '../../fixtures/trip.gpx'), 'utf8');
+  expect(formatDocument(buildTripSeed({}, 2))).toBe(expectedText);
 });
 
 test('a segment continues across batches and ends at a pause', () => {
