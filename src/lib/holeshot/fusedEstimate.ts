@@ -1,0 +1,76 @@
+import { degreesToRadians } from '@turf/helpers';
+import { vec3, type ReadonlyVec3 } from 'gl-matrix';
+
+import { computeForwardForce, findForwardAxis, propagateDownVectors } from './forwardForce';
+import {
+  IDLE_WINDOW_S,
+  LAUNCH_ACCELERATION_MPS2,
+  MOVING_SPEED_MPS,
+  selectInterval,
+  type InertialSample,
+  type SpeedEstimate,
+  type SpeedFix,
+} from './runData';
+import { computeSlope, integrateSeries, interpolateValue, type Series } from './series';
+import { applySpeedFit, dropRepeatedSpeeds, fitSpeed } from './speedFit';
+import { findSteadySamples } from './steadySamples';
+
+const ONSET_WINDOW_S = 0.2;
+const SUSTAIN_WINDOW_S = 1;
+/** The motion samples must start at least this long before the launch that GPS shows. */
+const MIN_IDLE_DURATION_S = 1;
+/** The fit has four unknowns. */
+const MIN_FIX_COUNT = 5;
+const APPROXIMATE_RESIDUAL_MPS = 0.3;
+/** Twice the noise of a poor receiver. Beyond it, the motion samples do not describe the boat. */
+const MAX_RESIDUAL_MPS = 1.5;
+/** More than bow rise and waves together. */
+const MAX_TILT_RAD = degreesToRadians(35);
+
+interface FusionInput {
+  fixes: readonly SpeedFix[];
+  samples: readonly InertialSample[];
+  /** The launch that the fixes alone show. */
+  gpsLaunchS: number;
+  /** The phone must have been steady until this time. */
+  endS: number;
+}
+
+/** The first time at which both the centred 0.2 s mean and the next 1 s mean acceleration exceed 0.1 g. */
+export function findLaunchTime(speed: Series): number | null {
+  const isLaunch = (tS: number): boolean =>
+    computeSlope(speed, tS - ONSET_WINDOW_S / 2, tS + ONSET_WINDOW_S / 2) > LAUNCH_ACCELERATION_MPS2 &&
+    computeSlope(speed, tS, tS + SUSTAIN_WINDOW_S) > LAUNCH_ACCELERATION_MPS2;
+  return speed.timesS.find(isLaunch) ?? null;
+}
+
+function hasTiltedTooFar(downVectors: readonly ReadonlyVec3[]): boolean {
+  const [initialDown] = downVectors;
+  const minCosine = Math.cos(MAX_TILT_RAD);
+  return initialDown !== undefined && downVectors.some((down) => vec3.dot(down, initialDown) < minCosine);
+}
+
+/**
+ * Takes the shape of the speed curve from the motion sensor and its level from the fixes.
+ * Null when the sensor was silent, the phone was moved, or the two sources disagree.
+ */
+export function estimateByFusion({ fixes, samples, gpsLaunchS, endS }: FusionInput): SpeedEstimate | null {
+  const windowSamples = selectInterval(samples, gpsLaunchS - IDLE_WINDOW_S, Infinity);
+  const steadySamples = findSteadySamples(windowSamples, gpsLaunchS - MIN_IDLE_DURATION_S, endS);
+  if (!steadySamples) return null;
+
+  const downVectors = propagateDownVectors(steadySamples);
+  if (hasTiltedTooFar(downVectors)) return null;
+
+  const forwardAxis = findForwardAxis(steadySamples, downVectors, gpsLaunchS);
+  const integratedSpeed = integrateSeries(computeForwardForce(steadySamples, downVectors, forwardAxis));
+  const { timesS } = integratedSpeed;
+  const fittedFixes = selectInterval(dropRepeatedSpeeds(fixes), timesS[0] ?? NaN, timesS.at(-1) ?? NaN);
+  const fit = fittedFixes.length >= MIN_FIX_COUNT ? fitSpeed(integratedSpeed, fittedFixes, gpsLaunchS) : null;
+  if (!fit || fit.residualRmsMps > MAX_RESIDUAL_MPS) return null;
+
+  const speed = applySpeedFit(integratedSpeed, fit);
+  const launchS = findLaunchTime(speed);
+  if (launchS === null || interpolateValue(speed, launchS) > MOVING_SPEED_MPS) return null;
+  return { speed, launchS, lagS: fit.lagS, isApproximate: fit.residualRmsMps > APPROXIMATE_RESIDUAL_MPS };
+}

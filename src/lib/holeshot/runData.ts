@@ -1,0 +1,62 @@
+import type { ReadonlyVec3 } from 'gl-matrix';
+
+import type { Coordinates } from '../geo/coordinates';
+import type { DeviceVector, MotionSample } from '../model/sensorReadings';
+import { GRAVITY_MPS2 } from '../units/speed';
+import type { Series } from './series';
+
+// In this directory `tS` and the other instants are seconds since the run was armed.
+
+export const LAUNCH_ACCELERATION_MPS2 = 0.1 * GRAVITY_MPS2;
+/** Above the noise of an idling boat's fixes. */
+export const MOVING_SPEED_MPS = 1.5;
+export const MAX_RUN_DURATION_S = 30;
+/** The analysis uses the data from this long before the launch. */
+export const IDLE_WINDOW_S = 5;
+
+export interface SpeedFix extends Coordinates {
+  tS: number;
+  speedMps: number;
+}
+
+/** Vectors are in device axes. */
+export interface InertialSample {
+  tS: number;
+  /** The raw accelerometer reading in m/s², which the operating system's gravity estimate does not affect. */
+  specificForce: ReadonlyVec3;
+  gravity: ReadonlyVec3;
+  rotationRate: ReadonlyVec3;
+}
+
+export interface SpeedEstimate {
+  /** m/s. */
+  speed: Series;
+  /** Null when the acceleration never exceeded 0.1 g. */
+  launchS: number | null;
+  /** A fix describes the boat this long before its own time, on the time axis of `speed`. */
+  lagS: number;
+  isApproximate: boolean;
+}
+
+export function toInertialSample(sample: MotionSample, tS: number): InertialSample {
+  const { userAcceleration, gravity, rotationRate } = sample;
+  const toVec3 = ({ x, y, z }: DeviceVector): ReadonlyVec3 => [x, y, z];
+  return {
+    tS,
+    specificForce: [
+      userAcceleration.x - gravity.x,
+      userAcceleration.y - gravity.y,
+      userAcceleration.z - gravity.z,
+    ],
+    gravity: toVec3(gravity),
+    rotationRate: toVec3(rotationRate),
+  };
+}
+
+export function selectInterval<Point extends { tS: number }>(
+  points: readonly Point[],
+  startS: number,
+  endS: number,
+): Point[] {
+  return points.filter(({ tS }) => tS >= startS && tS <= endS);
+}

@@ -1,0 +1,88 @@
+import { least, range, sum } from 'd3-array';
+import { mat3, vec3 } from 'gl-matrix';
+
+import type { SpeedFix } from './runData';
+import { interpolateValue, type Series } from './series';
+
+const SPEED_SIGMA_MPS = 0.2;
+const BIAS_SIGMA_MPS2 = 0.3;
+const BIAS_DRIFT_SIGMA_MPS3 = 0.02;
+const MIN_LAG_S = -0.2;
+const MAX_LAG_S = 2.2;
+const LAG_STEP_S = 0.04;
+
+/** The model is speed = integratedSpeed + speedOffset + accelerationBias·t + biasDriftRate·t²/2. */
+export interface SpeedFit {
+  /** The time from which t counts. */
+  originS: number;
+  speedOffsetMps: number;
+  accelerationBias: number;
+  biasDriftRate: number;
+  lagS: number;
+  residualRmsMps: number;
+  /** The sum of squared residuals and prior terms, each in units of its sigma. */
+  cost: number;
+}
+
+type Correction = Pick<SpeedFit, 'originS' | 'speedOffsetMps' | 'accelerationBias' | 'biasDriftRate'>;
+
+/** Some receivers repeat the last speed when they have no new one. */
+export function dropRepeatedSpeeds(fixes: readonly SpeedFix[]): SpeedFix[] {
+  return fixes.filter(({ speedMps }, index) => speedMps === 0 || speedMps !== fixes[index - 1]?.speedMps);
+}
+
+function computeCorrectionMps(correction: Correction, tS: number): number {
+  const { originS, speedOffsetMps, accelerationBias, biasDriftRate } = correction;
+  const elapsedS = tS - originS;
+  return speedOffsetMps + accelerationBias * elapsedS + (biasDriftRate * elapsedS ** 2) / 2;
+}
+
+/** Solves the normal equations of the weighted least squares problem, with zero-mean priors on both biases. */
+function solveCorrection(errors: readonly { tS: number; errorMps: number }[], originS: number): Correction {
+  const normalMatrix: mat3 = [0, 0, 0, 0, BIAS_SIGMA_MPS2 ** -2, 0, 0, 0, BIAS_DRIFT_SIGMA_MPS3 ** -2];
+  const rightSide: vec3 = [0, 0, 0];
+  const weight = SPEED_SIGMA_MPS ** -2;
+  for (const { tS, errorMps } of errors) {
+    const t = tS - originS;
+    const q = t ** 2 / 2;
+    mat3.multiplyScalarAndAdd(normalMatrix, normalMatrix, [1, t, q, t, t * t, t * q, q, t * q, q * q], weight);
+    vec3.scaleAndAdd(rightSide, rightSide, [1, t, q], weight * errorMps);
+  }
+  mat3.invert(normalMatrix, normalMatrix);
+  const [speedOffsetMps = 0, accelerationBias = 0, biasDriftRate = 0] = vec3.transformMat3(
+    rightSide,
+    rightSide,
+    normalMatrix,
+  );
+  return { originS, speedOffsetMps, accelerationBias, biasDriftRate };
+}
+
+export function fitSpeedAtLag(
+  integratedSpeed: Series,
+  fixes: readonly SpeedFix[],
+  originS: number,
+  lagS: number,
+): SpeedFit {
+  const errors = fixes.map(({ tS, speedMps }) => ({
+    tS: tS - lagS,
+    errorMps: speedMps - interpolateValue(integratedSpeed, tS - lagS),
+  }));
+  const correction = solveCorrection(errors, originS);
+  const squareSum = sum(errors, ({ tS, errorMps }) => (errorMps - computeCorrectionMps(correction, tS)) ** 2);
+  const cost =
+    squareSum / SPEED_SIGMA_MPS ** 2 +
+    (correction.accelerationBias / BIAS_SIGMA_MPS2) ** 2 +
+    (correction.biasDriftRate / BIAS_DRIFT_SIGMA_MPS3) ** 2;
+  return { ...correction, lagS, residualRmsMps: Math.sqrt(squareSum / errors.length), cost };
+}
+
+/** Fits at each candidate lag of the receiver, and returns the fit of least cost. */
+export function fitSpeed(integratedSpeed: Series, fixes: readonly SpeedFix[], originS: number): SpeedFit | null {
+  const lagsS = range(MIN_LAG_S, MAX_LAG_S + LAG_STEP_S / 2, LAG_STEP_S);
+  const fits = lagsS.map((lagS) => fitSpeedAtLag(integratedSpeed, fixes, originS, lagS));
+  return least(fits, ({ cost }) => cost) ?? null;
+}
+
+export function applySpeedFit({ timesS, values }: Series, fit: SpeedFit): Series {
+  return { timesS, values: timesS.map((tS, index) => (values[index] ?? NaN) + computeCorrectionMps(fit, tS)) };
+}
