@@ -91,7 +91,11 @@ export function analyzeRun(recording: RunRecording, unit: SpeedUnit): RunAnalysi
   if (endS - launchS < MIN_RUN_DURATION_S) return null;
 
   const samples = buildRunSamples(estimate, recording.fixes, launchS, endS);
-  const timing = { targetSpeedMps: recording.targetSpeedMps, endReason, durationS: roundValue(endS - launchS) };
+  const timing = {
+    targetSpeedMps: recording.targetSpeedMps,
+    endReason,
+    durationS: roundValue(endS - launchS),
+  };
   const milestones = computeMilestones({ holeshot: timing, samples }, unit);
   const figures = {
     ...timing,

@@ -1,7 +1,7 @@
 import { degreesToRadians } from '@turf/helpers';
-import { vec3, type ReadonlyVec3 } from 'gl-matrix';
 
-import { computeForwardForce, findForwardAxis, propagateDownVectors } from './forwardForce';
+import { computeDotProduct } from '../motion/vector';
+import { computeForwardForce, findForwardAxis, propagateDown, type OrientedSample } from './forwardForce';
 import {
   IDLE_WINDOW_S,
   LAUNCH_ACCELERATION_MPS2,
@@ -44,10 +44,12 @@ export function findLaunchTime(speed: Series): number | null {
   return speed.timesS.find(isLaunch) ?? null;
 }
 
-function hasTiltedTooFar(downVectors: readonly ReadonlyVec3[]): boolean {
-  const [initialDown] = downVectors;
+function hasTiltedTooFar(samples: readonly OrientedSample[]): boolean {
+  const initialDown = samples[0]?.down;
   const minCosine = Math.cos(MAX_TILT_RAD);
-  return initialDown !== undefined && downVectors.some((down) => vec3.dot(down, initialDown) < minCosine);
+  return (
+    initialDown !== undefined && samples.some(({ down }) => computeDotProduct(down, initialDown) < minCosine)
+  );
 }
 
 /**
@@ -59,15 +61,17 @@ export function estimateByFusion({ fixes, samples, gpsLaunchS, endS }: FusionInp
   const steadySamples = findSteadySamples(windowSamples, gpsLaunchS - MIN_IDLE_DURATION_S, endS);
   if (!steadySamples) return null;
 
-  const downVectors = propagateDownVectors(steadySamples);
-  if (hasTiltedTooFar(downVectors)) return null;
+  const orientedSamples = propagateDown(steadySamples);
+  if (hasTiltedTooFar(orientedSamples)) return null;
 
-  const forwardAxis = findForwardAxis(steadySamples, downVectors, gpsLaunchS);
-  const integratedSpeed = integrateSeries(computeForwardForce(steadySamples, downVectors, forwardAxis));
+  const forwardAxis = findForwardAxis(orientedSamples, gpsLaunchS);
+  const integratedSpeed = integrateSeries(computeForwardForce(orientedSamples, forwardAxis));
   const { timesS } = integratedSpeed;
   const fittedFixes = selectInterval(dropRepeatedSpeeds(fixes), timesS[0] ?? NaN, timesS.at(-1) ?? NaN);
-  const fit = fittedFixes.length >= MIN_FIX_COUNT ? fitSpeed(integratedSpeed, fittedFixes, gpsLaunchS) : null;
-  if (!fit || fit.residualRmsMps > MAX_RESIDUAL_MPS) return null;
+  if (fittedFixes.length < MIN_FIX_COUNT) return null;
+
+  const fit = fitSpeed(integratedSpeed, fittedFixes, gpsLaunchS);
+  if (fit.residualRmsMps > MAX_RESIDUAL_MPS) return null;
 
   const speed = applySpeedFit(integratedSpeed, fit);
   const launchS = findLaunchTime(speed);

@@ -1,7 +1,6 @@
-import type { ReadonlyVec3 } from 'gl-matrix';
-
 import type { Coordinates } from '../geo/coordinates';
 import type { DeviceVector, MotionSample } from '../model/sensorReadings';
+import { subtractVectors } from '../motion/vector';
 import { GRAVITY_MPS2 } from '../units/speed';
 import type { Series } from './series';
 
@@ -19,13 +18,12 @@ export interface SpeedFix extends Coordinates {
   speedMps: number;
 }
 
-/** Vectors are in device axes. */
 export interface InertialSample {
   tS: number;
   /** The raw accelerometer reading in m/s², which the operating system's gravity estimate does not affect. */
-  specificForce: ReadonlyVec3;
-  gravity: ReadonlyVec3;
-  rotationRate: ReadonlyVec3;
+  specificForce: DeviceVector;
+  gravity: DeviceVector;
+  rotationRate: DeviceVector;
 }
 
 export interface SpeedEstimate {
@@ -40,17 +38,7 @@ export interface SpeedEstimate {
 
 export function toInertialSample(sample: MotionSample, tS: number): InertialSample {
   const { userAcceleration, gravity, rotationRate } = sample;
-  const toVec3 = ({ x, y, z }: DeviceVector): ReadonlyVec3 => [x, y, z];
-  return {
-    tS,
-    specificForce: [
-      userAcceleration.x - gravity.x,
-      userAcceleration.y - gravity.y,
-      userAcceleration.z - gravity.z,
-    ],
-    gravity: toVec3(gravity),
-    rotationRate: toVec3(rotationRate),
-  };
+  return { tS, specificForce: subtractVectors(userAcceleration, gravity), gravity, rotationRate };
 }
 
 export function selectInterval<Point extends { tS: number }>(

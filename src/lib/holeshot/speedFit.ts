@@ -1,8 +1,8 @@
-import { least, range, sum } from 'd3-array';
+import { min, range, sum } from 'd3-array';
 import { mat3, vec3 } from 'gl-matrix';
 
 import type { SpeedFix } from './runData';
-import { interpolateValue, type Series } from './series';
+import { createSeries, interpolateValue, type Series } from './series';
 
 const SPEED_SIGMA_MPS = 0.2;
 const BIAS_SIGMA_MPS2 = 0.3;
@@ -10,6 +10,12 @@ const BIAS_DRIFT_SIGMA_MPS3 = 0.02;
 const MIN_LAG_S = -0.2;
 const MAX_LAG_S = 2.2;
 const LAG_STEP_S = 0.04;
+const RESIDUAL_WINDOW_S = 2;
+
+interface SpeedError {
+  tS: number;
+  errorMps: number;
+}
 
 /** The model is speed = integratedSpeed + speedOffset + accelerationBias·t + biasDriftRate·t²/2. */
 export interface SpeedFit {
@@ -19,6 +25,7 @@ export interface SpeedFit {
   accelerationBias: number;
   biasDriftRate: number;
   lagS: number;
+  residuals: SpeedError[];
   residualRmsMps: number;
   /** The sum of squared residuals and prior terms, each in units of its sigma. */
   cost: number;
@@ -38,14 +45,19 @@ function computeCorrectionMps(correction: Correction, tS: number): number {
 }
 
 /** Solves the normal equations of the weighted least squares problem, with zero-mean priors on both biases. */
-function solveCorrection(errors: readonly { tS: number; errorMps: number }[], originS: number): Correction {
+function solveCorrection(errors: readonly SpeedError[], originS: number): Correction {
   const normalMatrix: mat3 = [0, 0, 0, 0, BIAS_SIGMA_MPS2 ** -2, 0, 0, 0, BIAS_DRIFT_SIGMA_MPS3 ** -2];
   const rightSide: vec3 = [0, 0, 0];
   const weight = SPEED_SIGMA_MPS ** -2;
   for (const { tS, errorMps } of errors) {
     const t = tS - originS;
     const q = t ** 2 / 2;
-    mat3.multiplyScalarAndAdd(normalMatrix, normalMatrix, [1, t, q, t, t * t, t * q, q, t * q, q * q], weight);
+    mat3.multiplyScalarAndAdd(
+      normalMatrix,
+      normalMatrix,
+      [1, t, q, t, t * t, t * q, q, t * q, q * q],
+      weight,
+    );
     vec3.scaleAndAdd(rightSide, rightSide, [1, t, q], weight * errorMps);
   }
   mat3.invert(normalMatrix, normalMatrix);
@@ -68,21 +80,57 @@ export function fitSpeedAtLag(
     errorMps: speedMps - interpolateValue(integratedSpeed, tS - lagS),
   }));
   const correction = solveCorrection(errors, originS);
-  const squareSum = sum(errors, ({ tS, errorMps }) => (errorMps - computeCorrectionMps(correction, tS)) ** 2);
+  const residuals = errors.map(({ tS, errorMps }) => ({
+    tS,
+    errorMps: errorMps - computeCorrectionMps(correction, tS),
+  }));
+  const squareSum = sum(residuals, ({ errorMps }) => errorMps ** 2);
   const cost =
     squareSum / SPEED_SIGMA_MPS ** 2 +
     (correction.accelerationBias / BIAS_SIGMA_MPS2) ** 2 +
     (correction.biasDriftRate / BIAS_DRIFT_SIGMA_MPS3) ** 2;
-  return { ...correction, lagS, residualRmsMps: Math.sqrt(squareSum / errors.length), cost };
+  return { ...correction, lagS, residuals, residualRmsMps: Math.sqrt(squareSum / errors.length), cost };
 }
 
-/** Fits at each candidate lag of the receiver, and returns the fit of least cost. */
-export function fitSpeed(integratedSpeed: Series, fixes: readonly SpeedFix[], originS: number): SpeedFit | null {
+/** The variance of the fixes relative to the assumed one, and at least 1. */
+function getNoiseFactor(residualRmsMps: number): number {
+  return Math.max(1, (residualRmsMps / SPEED_SIGMA_MPS) ** 2);
+}
+
+/**
+ * Fits at each candidate lag of the receiver, then at their likelihood-weighted mean. Under a nearly constant
+ * acceleration many lags fit almost equally well, and the single best one is then mostly noise.
+ */
+export function fitSpeed(integratedSpeed: Series, fixes: readonly SpeedFix[], originS: number): SpeedFit {
   const lagsS = range(MIN_LAG_S, MAX_LAG_S + LAG_STEP_S / 2, LAG_STEP_S);
   const fits = lagsS.map((lagS) => fitSpeedAtLag(integratedSpeed, fixes, originS, lagS));
-  return least(fits, ({ cost }) => cost) ?? null;
+  const minCost = min(fits, ({ cost }) => cost) ?? 0;
+  const noiseFactor = getNoiseFactor(min(fits, ({ residualRmsMps }) => residualRmsMps) ?? 0);
+  const getLikelihood = ({ cost }: SpeedFit): number => Math.exp((minCost - cost) / (2 * noiseFactor));
+  const meanLagS = sum(fits, (fit) => fit.lagS * getLikelihood(fit)) / sum(fits, getLikelihood);
+  return fitSpeedAtLag(integratedSpeed, fixes, originS, meanLagS);
+}
+
+/**
+ * Engine vibration integrates to a random walk that the polynomial cannot follow. It shows as residuals of
+ * one sign in a row, so this takes their local mean, shrunk toward 0 by the noise of the fixes.
+ */
+export function smoothResiduals({ residuals, residualRmsMps }: SpeedFit): Series {
+  return createSeries(residuals, ({ tS: centerS }) => {
+    const getWeight = ({ tS }: SpeedError): number =>
+      Math.max(0, 1 - Math.abs(tS - centerS) / RESIDUAL_WINDOW_S);
+    const weightedSum = sum(residuals, (residual) => residual.errorMps * getWeight(residual));
+    return weightedSum / (sum(residuals, getWeight) + getNoiseFactor(residualRmsMps));
+  });
 }
 
 export function applySpeedFit({ timesS, values }: Series, fit: SpeedFit): Series {
-  return { timesS, values: timesS.map((tS, index) => (values[index] ?? NaN) + computeCorrectionMps(fit, tS)) };
+  const localCorrection = smoothResiduals(fit);
+  return {
+    timesS,
+    values: timesS.map(
+      (tS, index) =>
+        (values[index] ?? NaN) + computeCorrectionMps(fit, tS) + interpolateValue(localCorrection, tS),
+    ),
+  };
 }

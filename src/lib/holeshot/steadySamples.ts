@@ -1,6 +1,6 @@
 import { degreesToRadians } from '@turf/helpers';
-import { vec3 } from 'gl-matrix';
 
+import { addVectors, computeMagnitude, scaleVector, subtractVectors, ZERO_VECTOR } from '../motion/vector';
 import type { InertialSample } from './runData';
 
 /** Android delivers 5 samples a second at worst. */
@@ -13,15 +13,19 @@ const RATE_TIME_CONSTANT_S = 0.15;
 /** Splits `samples` wherever the sensor was silent, and leaves out those taken while the phone was handled. */
 export function splitSteadySamples(samples: readonly InertialSample[]): InertialSample[][] {
   const segments: InertialSample[][] = [];
-  const smoothedRate: vec3 = [0, 0, 0];
+  let smoothedRate = ZERO_VECTOR;
   let segment: InertialSample[] | null = null;
   let previousS = samples[0]?.tS ?? 0;
 
   for (const sample of samples) {
     const intervalS = sample.tS - previousS;
     previousS = sample.tS;
-    vec3.lerp(smoothedRate, smoothedRate, sample.rotationRate, Math.min(1, intervalS / RATE_TIME_CONSTANT_S));
-    if (vec3.length(smoothedRate) > HANDLING_RATE_RAD_PER_S) {
+    const gain = Math.min(1, intervalS / RATE_TIME_CONSTANT_S);
+    smoothedRate = addVectors(
+      smoothedRate,
+      scaleVector(subtractVectors(sample.rotationRate, smoothedRate), gain),
+    );
+    if (computeMagnitude(smoothedRate) > HANDLING_RATE_RAD_PER_S) {
       segment = null;
     } else if (segment && intervalS <= MAX_SAMPLE_INTERVAL_S) {
       segment.push(sample);
