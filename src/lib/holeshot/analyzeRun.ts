@@ -3,11 +3,11 @@ import { max } from 'd3-array';
 import type { Holeshot, HoleshotSample } from '../model/holeshot';
 import type { SpeedUnit } from '../units/speed';
 import { estimateByFusion } from './fusedEstimate';
-import { estimateFromGps } from './gpsEstimate';
+import { estimateFromGps, extrapolateLaunch, findFirstMovingIndex } from './gpsEstimate';
 import { computeMilestones } from './milestones';
-import { MAX_RUN_DURATION_S, type InertialSample, type SpeedEstimate, type SpeedFix } from './runData';
+import { MAX_RUN_DURATION_S, READY_SPEED_MPS, type InertialSample, type SpeedEstimate, type SpeedFix } from './runData';
 import { buildRunSamples, roundValue } from './runSamples';
-import { computeSlope, findCrossingTime, type Series } from './series';
+import { computeSlope, findCrossingTime, interpolateValue, type Series } from './series';
 
 /** A shorter run has nothing to show. */
 const MIN_RUN_DURATION_S = 0.3;
@@ -54,20 +54,32 @@ interface TimedEstimate extends SpeedEstimate {
   targetS: number | null;
 }
 
-function chooseEstimate(recording: RunRecording): TimedEstimate {
-  const { fixes, inertialSamples: samples, targetSpeedMps, startS, endS, endReason } = recording;
-  const gpsEstimate = estimateFromGps(fixes, targetSpeedMps);
-  const gpsLaunchS = gpsEstimate.launchS ?? startS;
-  const gpsTargetS = findCrossingTime(gpsEstimate.speed, targetSpeedMps, gpsLaunchS);
-  const fallback: TimedEstimate = { ...gpsEstimate, method: 'gps', launchS: gpsLaunchS, targetS: gpsTargetS };
+function timeByGps({ fixes, targetSpeedMps, startS }: RunRecording): TimedEstimate {
+  const estimate = estimateFromGps(fixes, targetSpeedMps);
+  const launchS = estimate.launchS ?? startS;
+  const isRollingStart = interpolateValue(estimate.speed, launchS) > READY_SPEED_MPS;
+  return {
+    ...estimate,
+    method: 'gps',
+    launchS,
+    targetS: findCrossingTime(estimate.speed, targetSpeedMps, launchS),
+    isApproximate: estimate.isApproximate || isRollingStart,
+  };
+}
 
-  const fused = estimateByFusion({ fixes, samples, gpsLaunchS, endS: gpsTargetS ?? endS });
-  if (!fused || fused.launchS === null) return fallback;
+function chooseEstimate(recording: RunRecording): TimedEstimate {
+  const { fixes, inertialSamples: samples, targetSpeedMps, endS, endReason } = recording;
+  const gpsTiming = timeByGps(recording);
+  const gpsLaunchS = (extrapolateLaunch(fixes) ?? fixes[findFirstMovingIndex(fixes)])?.tS;
+  if (gpsLaunchS === undefined) return gpsTiming;
+
+  const fused = estimateByFusion({ fixes, samples, gpsLaunchS, endS: gpsTiming.targetS ?? endS });
+  if (!fused) return gpsTiming;
   // The tolerance applies only when a fix has confirmed the target.
   const findTargetTime = endReason === 'target' ? findFusedTargetTime : findCrossingTime;
   const targetS = findTargetTime(fused.speed, targetSpeedMps, fused.launchS);
-  if (endReason === 'target' && targetS === null) return { ...fallback, isApproximate: true };
-  return { ...fused, method: 'fused', launchS: fused.launchS, targetS };
+  if (endReason === 'target' && targetS === null) return { ...gpsTiming, isApproximate: true };
+  return { ...fused, method: 'fused', targetS };
 }
 
 /** The estimate can move the target to either side of the timeout, or to before a Stop that beat the fix. */

@@ -27,6 +27,8 @@ const MAX_RESIDUAL_MPS = 1.5;
 /** More than bow rise and waves together. */
 const MAX_TILT_RAD = degreesToRadians(35);
 
+type FusedEstimate = SpeedEstimate & { launchS: number };
+
 interface FusionInput {
   fixes: readonly SpeedFix[];
   samples: readonly InertialSample[];
@@ -56,7 +58,7 @@ function hasTiltedTooFar(samples: readonly OrientedSample[]): boolean {
  * Takes the shape of the speed curve from the motion sensor and its level from the fixes.
  * Null when the sensor was silent, the phone was moved, or the two sources disagree.
  */
-export function estimateByFusion({ fixes, samples, gpsLaunchS, endS }: FusionInput): SpeedEstimate | null {
+export function estimateByFusion({ fixes, samples, gpsLaunchS, endS }: FusionInput): FusedEstimate | null {
   const windowSamples = selectInterval(samples, gpsLaunchS - IDLE_WINDOW_S, Infinity);
   const steadySamples = findSteadySamples(windowSamples, gpsLaunchS - MIN_IDLE_DURATION_S, endS);
   if (!steadySamples) return null;

@@ -19,7 +19,8 @@ const IDLE_MARGIN_S = 1.5;
 
 type SpeedPoint = Pick<SpeedFix, 'tS' | 'speedMps'>;
 
-function computeAcceleration(start: SpeedPoint | undefined, end: SpeedPoint | undefined): number {
+/** 0 when either point is missing. */
+export function computeAcceleration(start: SpeedPoint | undefined, end: SpeedPoint | undefined): number {
   return start && end ? (end.speedMps - start.speedMps) / (end.tS - start.tS) : 0;
 }
 

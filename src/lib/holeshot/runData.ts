@@ -1,12 +1,13 @@
 import type { Coordinates } from '../geo/coordinates';
 import type { DeviceVector, MotionSample } from '../model/sensorReadings';
 import { subtractVectors } from '../motion/vector';
-import { GRAVITY_MPS2 } from '../units/speed';
+import { convertSpeedToMps, GRAVITY_MPS2 } from '../units/speed';
 import type { Series } from './series';
 
 // In this directory `tS` and the other instants are seconds since the run was armed.
 
 export const LAUNCH_ACCELERATION_MPS2 = 0.1 * GRAVITY_MPS2;
+export const READY_SPEED_MPS = convertSpeedToMps(3, 'kmh');
 /** Above the noise of an idling boat's fixes. */
 export const MOVING_SPEED_MPS = 1.5;
 export const MAX_RUN_DURATION_S = 30;

@@ -27,8 +27,8 @@ export interface HoleshotLibrary {
   readHoleshot(holeshotId: string): Promise<HoleshotWithSamples>;
   /** Stores a saved run atomically. Rejects when its id is in use. */
   addHoleshot(holeshot: Holeshot, samples: HoleshotSample[]): Promise<void>;
-  /** Never rejects: a result that cannot be written stays in memory, and the next change writes it. */
-  addUnsavedResult(result: HoleshotWithSamples): Promise<void>;
+  /** Lists the result at once. If its write fails it stays in memory, and the next change writes it. */
+  addUnsavedResult(result: HoleshotWithSamples): void;
   updateDetails(holeshotId: string, details: Partial<HoleshotDetails>): Promise<void>;
   saveResult(holeshotId: string, details: HoleshotDetails): Promise<void>;
   removeHoleshot(holeshotId: string): Promise<void>;
@@ -86,13 +86,12 @@ export function createHoleshotLibrary({ database, pendingOperations }: StoreCont
         await repository.createRecord(record, samples);
         publishRecord(record);
       }),
-    addUnsavedResult: (result) =>
-      enqueue(async () => {
-        const record = buildHoleshotRecord(result, false);
-        unwrittenSamplesById.set(result.holeshot.id, result.samples);
-        publishRecord(record);
-        await writeRecord(record).catch(logError);
-      }),
+    addUnsavedResult(result) {
+      const record = buildHoleshotRecord(result, false);
+      unwrittenSamplesById.set(result.holeshot.id, result.samples);
+      publishRecord(record);
+      enqueue(() => writeRecord(record)).catch(logError);
+    },
     updateDetails: (holeshotId, details) =>
       enqueue(() => {
         const record = getRecord(holeshotId);

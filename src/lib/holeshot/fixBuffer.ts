@@ -1,0 +1,40 @@
+import type { SpeedFix } from './runData';
+
+/** No boat gains this much from one fix to the next and loses it again by the following one. */
+const SPIKE_SPEED_MPS = 4;
+/** A live fix arrives within this time. A delay outside 0 to this means that the two clocks disagree. */
+const MAX_DELIVERY_DELAY_S = 1;
+
+/** The fixes of one run, on the motion sensor's clock and without spikes. */
+export interface FixBuffer {
+  addFix(fix: SpeedFix, arrivalS: number): void;
+  listFixes(): SpeedFix[];
+  dropFixesBefore(tS: number): void;
+}
+
+export function isSpeedSpike(before: SpeedFix, fix: SpeedFix, after: SpeedFix): boolean {
+  const riseMps = fix.speedMps - before.speedMps;
+  const fallMps = fix.speedMps - after.speedMps;
+  return Math.min(riseMps, fallMps) > SPIKE_SPEED_MPS || Math.max(riseMps, fallMps) < -SPIKE_SPEED_MPS;
+}
+
+export function createFixBuffer(): FixBuffer {
+  let fixes: SpeedFix[] = [];
+  let minDelayS = Infinity;
+
+  const getClockOffsetS = (): number => (minDelayS < 0 || minDelayS > MAX_DELIVERY_DELAY_S ? minDelayS : 0);
+
+  return {
+    addFix(fix, arrivalS) {
+      minDelayS = Math.min(minDelayS, arrivalS - fix.tS);
+      const before = fixes.at(-2);
+      const previous = fixes.at(-1);
+      if (before && previous && isSpeedSpike(before, previous, fix)) fixes.pop();
+      fixes.push(fix);
+    },
+    listFixes: () => fixes.map((fix) => ({ ...fix, tS: fix.tS + getClockOffsetS() })),
+    dropFixesBefore(startS) {
+      fixes = fixes.filter(({ tS }) => tS + getClockOffsetS() >= startS);
+    },
+  };
+}
