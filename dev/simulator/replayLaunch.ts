@@ -45,8 +45,14 @@ export async function deliverLaunchLog(
   const { clock, location, motionSensor } = services;
   const startTimeMs = clock.getTimeMs();
   const deliveries = [
-    ...log.motionSamples.map((sample) => ({ timeMs: sample.timestampMs, deliver: () => motionSensor.emitSample(sample) })),
-    ...log.fixes.map(({ receivedAtMs, ...fix }) => ({ timeMs: receivedAtMs, deliver: () => location.emitFixes([fix]) })),
+    ...log.motionSamples.map((sample) => ({
+      timeMs: sample.timestampMs,
+      deliver: () => motionSensor.emitSample(sample),
+    })),
+    ...log.fixes.map(({ receivedAtMs, ...fix }) => ({
+      timeMs: receivedAtMs,
+      deliver: () => location.emitFixes([fix]),
+    })),
   ]
     .filter(({ timeMs }) => timeMs > startTimeMs && timeMs <= endTimeMs)
     .sort((a, b) => ascending(a.timeMs, b.timeMs));
@@ -61,7 +67,10 @@ export async function deliverLaunchLog(
 
 /** Launches a fresh installation just before the log starts, in km/h and calibrated, with a run armed. */
 export async function armForLaunchLog(log: LaunchLog): Promise<HeadlessApp> {
-  const firstTimeMs = Math.min(log.fixes[0]?.timestampMs ?? Infinity, log.motionSamples[0]?.timestampMs ?? Infinity);
+  const firstTimeMs = Math.min(
+    log.fixes[0]?.timestampMs ?? Infinity,
+    log.motionSamples[0]?.timestampMs ?? Infinity,
+  );
   if (firstTimeMs === Infinity) throw new Error('fixes and motionSamples are both empty');
   const app = await launchHeadlessApp({ startTimeMs: firstTimeMs - 1 });
   await app.runtime.settings.updateSettings({

@@ -1,3 +1,32 @@
-export function HoleshotsScreen(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { HoleshotList } from '../features/holeshots/list/HoleshotList';
+import { ListActions } from '../features/holeshots/list/ListActions';
+import { useCompareSelection } from '../features/holeshots/list/useCompareSelection';
+import { translate } from '../i18n/translate';
+import { Button } from '../ui/Button';
+import { ScreenLayout } from '../ui/ScreenLayout';
+
+export function HoleshotsScreen(): ReactElement {
+  const navigation = useNavigation();
+  const selection = useCompareSelection();
+  return (
+    <ScreenLayout
+      testID="holeshots.list"
+      title={translate('common.tabs.Holeshots')}
+      headerAction={
+        <Button
+          label={translate('holeshots.list.import')}
+          icon="tray-arrow-down"
+          size="compact"
+          onPress={() => navigation.navigate('ImportExport')}
+        />
+      }
+      isScrollable={false}
+      footer={<ListActions selection={selection} />}
+    >
+      <HoleshotList selection={selection} />
+    </ScreenLayout>
+  );
 }

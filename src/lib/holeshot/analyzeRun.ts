@@ -5,7 +5,13 @@ import type { SpeedUnit } from '../units/speed';
 import { estimateByFusion } from './fusedEstimate';
 import { estimateFromGps, extrapolateLaunch, findFirstMovingIndex } from './gpsEstimate';
 import { computeMilestones } from './milestones';
-import { MAX_RUN_DURATION_S, READY_SPEED_MPS, type InertialSample, type SpeedEstimate, type SpeedFix } from './runData';
+import {
+  MAX_RUN_DURATION_S,
+  READY_SPEED_MPS,
+  type InertialSample,
+  type SpeedEstimate,
+  type SpeedFix,
+} from './runData';
 import { buildRunSamples, roundValue } from './runSamples';
 import { computeSlope, findCrossingTime, interpolateValue, type Series } from './series';
 

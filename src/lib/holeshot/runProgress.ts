@@ -34,7 +34,9 @@ export function isFalseStart({ trigger, startS }: RunStart, fixes: readonly Spee
 
 function selectTimerStart({ trigger, startS }: RunStart, gpsLaunchS: number | null): number {
   if (gpsLaunchS === null) return startS;
-  return trigger === 'motion' && Math.abs(gpsLaunchS - startS) <= MAX_LAUNCH_DISAGREEMENT_S ? startS : gpsLaunchS;
+  return trigger === 'motion' && Math.abs(gpsLaunchS - startS) <= MAX_LAUNCH_DISAGREEMENT_S
+    ? startS
+    : gpsLaunchS;
 }
 
 /** `milestoneSpeedsMps` is ascending and below `targetSpeedMps`. */

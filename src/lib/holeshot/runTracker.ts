@@ -1,7 +1,13 @@
 import type { DeviceVector } from '../model/sensorReadings';
 import type { RunRecording } from './analyzeRun';
 import { createFixBuffer } from './fixBuffer';
-import { MOVING_SPEED_MPS, READY_SPEED_MPS, selectInterval, type InertialSample, type SpeedFix } from './runData';
+import {
+  MOVING_SPEED_MPS,
+  READY_SPEED_MPS,
+  selectInterval,
+  type InertialSample,
+  type SpeedFix,
+} from './runData';
 import { computeRunProgress, isFalseStart, type RunProgress, type RunStart } from './runProgress';
 import { detectMotionLaunch, isGpsTriggered } from './trigger';
 
@@ -34,7 +40,11 @@ export interface RunTracker {
   getRecording(nowS: number): RunRecording | null;
 }
 
-export function createRunTracker({ targetSpeedMps, milestoneSpeedsMps, getForwardAxis }: TrackerOptions): RunTracker {
+export function createRunTracker({
+  targetSpeedMps,
+  milestoneSpeedsMps,
+  getForwardAxis,
+}: TrackerOptions): RunTracker {
   const fixBuffer = createFixBuffer();
   let samples: InertialSample[] = [];
   let status: TrackerStatus = { phase: 'waitingForGps' };
@@ -93,7 +103,14 @@ export function createRunTracker({ targetSpeedMps, milestoneSpeedsMps, getForwar
       if (status.phase !== 'running') return null;
       const { endS, endReason } = status.progress.end ?? { endS: nowS, endReason: 'manual' as const };
       const { startS } = status.start;
-      return { fixes: fixBuffer.listFixes(), inertialSamples: samples, targetSpeedMps, startS, endS, endReason };
+      return {
+        fixes: fixBuffer.listFixes(),
+        inertialSamples: samples,
+        targetSpeedMps,
+        startS,
+        endS,
+        endReason,
+      };
     },
   };
 }

@@ -31,7 +31,10 @@ export function isGpsTriggered(fixes: readonly SpeedFix[]): boolean {
  * Triggers when the 2 s mean of the forward specific force exceeds 0.1 g, and returns the estimated time of
  * the launch. The mean must also have risen by 0.1 g, or a phone that leans in its mount would trigger at rest.
  */
-export function detectMotionLaunch(samples: readonly InertialSample[], forwardAxis: DeviceVector): number | null {
+export function detectMotionLaunch(
+  samples: readonly InertialSample[],
+  forwardAxis: DeviceVector,
+): number | null {
   const nowS = samples.at(-1)?.tS ?? 0;
   const computeMeanForce = (startS: number, endS: number): number =>
     mean(selectInterval(samples, startS, endS), ({ specificForce }) =>

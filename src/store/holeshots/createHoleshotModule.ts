@@ -66,7 +66,8 @@ export function createHoleshotModule(dependencies: HoleshotDependencies): Holesh
       ...analysis.figures,
     };
     library.addUnsavedResult({ holeshot, samples: analysis.samples });
-    endRun({ phase: 'finished', holeshotId: holeshot.id });
+    const { endReason, durationS, milestones } = holeshot;
+    endRun({ phase: 'finished', holeshotId: holeshot.id, endReason, durationS, milestones });
   }
 
   return {

@@ -39,7 +39,10 @@ export interface RunSession {
 }
 
 /** Connects a run tracker to the sensors, the clock and the app's lifecycle. */
-export function startRunSession({ services, gps, motion }: SensorDependencies, options: SessionOptions): RunSession {
+export function startRunSession(
+  { services, gps, motion }: SensorDependencies,
+  options: SessionOptions,
+): RunSession {
   const { clock, lifecycle } = services;
   const { targetSpeedMps, unit, onStateChange, onFinish, onAbandon } = options;
   const originMs = clock.getTimeMs();

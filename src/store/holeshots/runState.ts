@@ -1,15 +1,17 @@
 import type { TrackerStatus } from '../../lib/holeshot/runTracker';
-import type { Milestone } from '../../lib/model/holeshot';
+import type { Holeshot, Milestone } from '../../lib/model/holeshot';
 
 /** `tooShort`: the run was stopped before the fixes showed anything to time. */
 export type AbandonReason = 'gpsLost' | 'backgrounded' | 'tooShort';
 
+type RunTimes = Pick<Holeshot, 'endReason' | 'durationS' | 'milestones'>;
+
 export type RunState =
   | { phase: 'idle' | 'waitingForGps' | 'waitingForStop' | 'ready' }
   | { phase: 'running'; timerStartMs: number; milestones: Milestone[] }
-  /** The timer has stopped at `durationS`, and the analysis waits for the last fixes. */
-  | { phase: 'finishing'; endReason: 'target' | 'timeout'; durationS: number; milestones: Milestone[] }
-  | { phase: 'finished'; holeshotId: string }
+  /** The timer has stopped, and the analysis waits for the last fixes. */
+  | ({ phase: 'finishing' } & RunTimes)
+  | ({ phase: 'finished'; holeshotId: string } & RunTimes)
   | { phase: 'abandoned'; reason: AbandonReason };
 
 /** `originMs` is the epoch time from which the tracker's seconds count. */

@@ -1,0 +1,99 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useRuntime } from '../../../hooks/useRuntime';
+import { useSetting } from '../../../hooks/useSetting';
+import { describeSpeed } from '../../../i18n/measurements';
+import { translate } from '../../../i18n/translate';
+import type { HoleshotRecord } from '../../../storage/holeshotRepository';
+import { SPACE } from '../../../theme/metrics';
+import { createThemedStyles } from '../../../theme/theme';
+import { AppText } from '../../../ui/AppText';
+import { Badge } from '../../../ui/Badge';
+import { useCardStyles } from '../../../ui/Card';
+import { Figure } from '../../../ui/Figure';
+import { Icon } from '../../../ui/Icon';
+import { PressableSurface } from '../../../ui/PressableSurface';
+import { describeRunTime, formatRunTime, formatSpeedRange, summarizeHoleshot } from '../holeshotText';
+import { Sparkline } from './Sparkline';
+
+const SPARKLINE_SIZE = 72;
+
+interface HoleshotRowProps {
+  record: HoleshotRecord;
+  isBest: boolean;
+  /** Null outside compare mode. */
+  isSelected: boolean | null;
+  isDisabled: boolean;
+  onPress: (holeshotId: string) => void;
+}
+
+export const HoleshotRow = memo(function HoleshotRow(props: HoleshotRowProps): ReactElement {
+  const { record, isBest, isSelected, isDisabled, onPress } = props;
+  const { holeshot, sparklineMps } = record;
+  const styles = useStyles();
+  const unit = useSetting('units');
+  const time = useRuntime().formatDate(holeshot.startedAt, holeshot.utcOffsetMinutes, 'time');
+  const hasReachedTarget = holeshot.endReason === 'target';
+  const bestLabel = isBest && translate('holeshots.list.best');
+  const approximateLabel = holeshot.isApproximate && translate('holeshots.approximate');
+
+  return (
+    <PressableSurface
+      role={isSelected === null ? 'button' : 'checkbox'}
+      aria-checked={isSelected ?? undefined}
+      label={[holeshot.name, summarizeHoleshot(holeshot, unit), bestLabel, approximateLabel, time]
+        .filter(Boolean)
+        .join(', ')}
+      isDisabled={isDisabled}
+      onPress={() => onPress(holeshot.id)}
+      style={[useCardStyles().card, styles.row, isSelected && styles.selectedRow]}
+    >
+      <Sparkline
+        speedsMps={sparklineMps}
+        targetSpeedMps={holeshot.targetSpeedMps}
+        width={SPARKLINE_SIZE}
+        height={SPARKLINE_SIZE}
+      />
+      <View style={styles.content}>
+        <View style={styles.titleRow}>
+          <AppText variant="section" numberOfLines={2} style={styles.content}>
+            {holeshot.name}
+          </AppText>
+          {bestLabel && <Badge tone="good" label={bestLabel} />}
+          {!hasReachedTarget && <Badge tone="fair" label={translate('holeshots.list.missed')} />}
+        </View>
+        <AppText variant="caption" color="mutedText" numberOfLines={1}>
+          {[time, approximateLabel, holeshot.notes.split('\n')[0]].filter(Boolean).join(' · ')}
+        </AppText>
+        <View style={styles.figureRow}>
+          <Figure
+            {...(hasReachedTarget
+              ? describeRunTime(holeshot.durationS)
+              : describeSpeed(holeshot.maxSpeedMps, unit))}
+          />
+          <AppText variant="unit" color="mutedText" maxFontSizeMultiplier={1.3}>
+            {hasReachedTarget
+              ? formatSpeedRange(holeshot.targetSpeedMps, unit)
+              : translate('holeshots.list.inTime', { time: formatRunTime(holeshot.durationS) })}
+          </AppText>
+        </View>
+      </View>
+      {isSelected !== null && (
+        <Icon
+          name={isSelected ? 'check-circle' : 'circle-outline'}
+          color={isSelected ? 'primary' : 'outline'}
+          size={28}
+        />
+      )}
+    </PressableSurface>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', padding: SPACE.md },
+  selectedRow: { borderColor: colors.primary, borderWidth: 2, padding: SPACE.md - 1 },
+  content: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.sm },
+  figureRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.md },
+}));

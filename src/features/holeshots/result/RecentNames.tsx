@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { translate } from '../../../i18n/translate';
+import { RADIUS, SPACE } from '../../../theme/metrics';
+import { createThemedStyles } from '../../../theme/theme';
+import { AppText } from '../../../ui/AppText';
+import { PressableSurface } from '../../../ui/PressableSurface';
+import { isDefaultRunName } from '../defaultRunName';
+import { useSavedHoleshots } from '../useHoleshots';
+
+const MAX_NAME_COUNT = 3;
+
+/** The names last given to runs, so that a repeat with the same setup needs no typing. */
+export function RecentNames({ onSelect }: { onSelect: (name: string) => void }): ReactElement | null {
+  const styles = useStyles();
+  const givenNames = useSavedHoleshots()
+    .map(({ name }) => name)
+    .filter((name) => !isDefaultRunName(name));
+  const names = [...new Set(givenNames)].slice(0, MAX_NAME_COUNT);
+  if (names.length === 0) return null;
+
+  return (
+    <View style={styles.row}>
+      {names.map((name) => (
+        <PressableSurface
+          key={name}
+          label={translate('holeshots.result.useName', { name })}
+          onPress={() => onSelect(name)}
+          style={styles.chip}
+        >
+          <AppText variant="captionStrong" color="primary" numberOfLines={1}>
+            {name}
+          </AppText>
+        </PressableSurface>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  chip: {
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.lg,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.tint,
+  },
+}));

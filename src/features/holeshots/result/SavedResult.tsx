@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { useRuntime } from '../../../hooks/useRuntime';
+import { translate } from '../../../i18n/translate';
+import type { Holeshot } from '../../../lib/model/holeshot';
+import { AppText } from '../../../ui/AppText';
+import { Button } from '../../../ui/Button';
+import { ButtonRow } from '../../../ui/ButtonRow';
+import { Card } from '../../../ui/Card';
+import { IconButton } from '../../../ui/IconButton';
+import { RenameSheet } from '../../../ui/NameForm';
+import { ScreenLayout } from '../../../ui/ScreenLayout';
+import { ExportButton } from '../../packages/ExportButton';
+import { NotesSheet } from './NotesSheet';
+import { ResultAnalysis } from './ResultAnalysis';
+import { useRemoveHoleshot } from './useRemoveHoleshot';
+
+export function SavedResult({ holeshot }: { holeshot: Holeshot }): ReactElement {
+  const { holeshots, formatDate } = useRuntime();
+  const navigation = useNavigation();
+  const [openSheet, setOpenSheet] = useState<'rename' | 'notes' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const { id, name, notes, startedAt, utcOffsetMinutes } = holeshot;
+  const deleteRun = useRemoveHoleshot(id, {
+    title: translate('holeshots.result.deleteTitle'),
+    message: translate('holeshots.result.deleteMessage', { name }),
+    confirmLabel: translate('common.delete'),
+  });
+
+  return (
+    <ScreenLayout
+      title={name}
+      onBack={navigation.goBack}
+      headerAction={
+        <IconButton
+          label={translate('common.rename')}
+          icon="pencil-outline"
+          onPress={() => setOpenSheet('rename')}
+        />
+      }
+    >
+      <ResultAnalysis holeshot={holeshot} isSaved>
+        <Card>
+          <AppText variant="label" color="mutedText">
+            {formatDate(startedAt, utcOffsetMinutes, 'fullDate')} ·{' '}
+            {formatDate(startedAt, utcOffsetMinutes, 'time')}
+          </AppText>
+          {notes !== '' && <AppText>{notes}</AppText>}
+          <Button
+            label={translate(notes === '' ? 'holeshots.result.addNotes' : 'holeshots.result.editNotes')}
+            icon="note-edit-outline"
+            size="compact"
+            onPress={() => setOpenSheet('notes')}
+          />
+        </Card>
+      </ResultAnalysis>
+      <ButtonRow>
+        <ExportButton subject={{ type: 'holeshot', id }} />
+        <Button
+          label={translate('common.delete')}
+          icon="trash-can-outline"
+          variant="destructive"
+          onPress={deleteRun}
+        />
+      </ButtonRow>
+      <RenameSheet
+        isOpen={openSheet === 'rename'}
+        onClose={closeSheet}
+        initialName={name}
+        onSave={(newName) => holeshots.updateDetails(id, { name: newName })}
+      />
+      <NotesSheet holeshot={holeshot} isOpen={openSheet === 'notes'} onClose={closeSheet} />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { translate } from '../../../i18n/translate';
+import { MAX_NAME_LENGTH } from '../../../lib/model/fields';
+import type { Holeshot } from '../../../lib/model/holeshot';
+import { SPACE } from '../../../theme/metrics';
+import { Button } from '../../../ui/Button';
+import { ScreenLayout } from '../../../ui/ScreenLayout';
+import { TextField } from '../../../ui/TextField';
+import { FormScrollView } from './FormScrollView';
+import { NotesField } from './NotesField';
+import { RecentNames } from './RecentNames';
+import { ResultAnalysis } from './ResultAnalysis';
+import { useRemoveHoleshot } from './useRemoveHoleshot';
+import { useResultForm } from './useResultForm';
+
+export function UnsavedResult({ holeshot }: { holeshot: Holeshot }): ReactElement {
+  const navigation = useNavigation();
+  const form = useResultForm(holeshot);
+  const discardResult = useRemoveHoleshot(holeshot.id, {
+    title: translate('holeshots.result.discardTitle'),
+    message: translate('holeshots.result.discardMessage'),
+    confirmLabel: translate('holeshots.result.discard'),
+  });
+
+  const actions = (
+    <View style={styles.actions}>
+      <Button label={translate('holeshots.result.discard')} onPress={discardResult} style={styles.discard} />
+      <Button
+        label={translate('common.save')}
+        variant="primary"
+        isDisabled={form.nameError !== null}
+        isBusy={form.isSaving}
+        onPress={form.saveResult}
+        style={styles.save}
+      />
+    </View>
+  );
+
+  return (
+    <ScreenLayout
+      title={translate('holeshots.result.title')}
+      onBack={navigation.goBack}
+      isScrollable={false}
+      footer={actions}
+    >
+      <FormScrollView>
+        <ResultAnalysis holeshot={holeshot} isSaved={false}>
+          <TextField
+            label={translate('common.name')}
+            value={form.name}
+            onChangeText={(name) => form.changeDetails({ name })}
+            maxCharacterCount={MAX_NAME_LENGTH}
+            error={form.nameError}
+            selectTextOnFocus
+            returnKeyType="done"
+          />
+          <RecentNames onSelect={(name) => form.changeDetails({ name })} />
+        </ResultAnalysis>
+        <NotesField value={form.notes} onChangeText={(notes) => form.changeDetails({ notes })} />
+      </FormScrollView>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: SPACE.sm },
+  discard: { flexGrow: 1 },
+  save: { flexGrow: 4 },
+});
