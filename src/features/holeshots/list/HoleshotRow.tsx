@@ -14,7 +14,9 @@ import { useCardStyles } from '../../../ui/Card';
 import { Figure } from '../../../ui/Figure';
 import { Icon } from '../../../ui/Icon';
 import { PressableSurface } from '../../../ui/PressableSurface';
+import { SwipeToDelete } from '../../../ui/SwipeToDelete';
 import { describeRunTime, formatRunTime, formatSpeedRange, summarizeHoleshot } from '../holeshotText';
+import { useRemoveHoleshot } from '../useRemoveHoleshot';
 import { Sparkline } from './Sparkline';
 
 const SPARKLINE_SIZE = 72;
@@ -37,56 +39,62 @@ export const HoleshotRow = memo(function HoleshotRow(props: HoleshotRowProps): R
   const hasReachedTarget = holeshot.endReason === 'target';
   const bestLabel = isBest && translate('holeshots.list.best');
   const approximateLabel = holeshot.isApproximate && translate('holeshots.approximate');
+  const deleteRun = useRemoveHoleshot(holeshot, 'delete');
 
   return (
-    <PressableSurface
-      role={isSelected === null ? 'button' : 'checkbox'}
-      aria-checked={isSelected ?? undefined}
-      label={[holeshot.name, summarizeHoleshot(holeshot, unit), bestLabel, approximateLabel, time]
-        .filter(Boolean)
-        .join(', ')}
-      isDisabled={isDisabled}
-      onPress={() => onPress(holeshot.id)}
-      style={[useCardStyles().card, styles.row, isSelected && styles.selectedRow]}
-    >
-      <Sparkline
-        speedsMps={sparklineMps}
-        targetSpeedMps={holeshot.targetSpeedMps}
-        width={SPARKLINE_SIZE}
-        height={SPARKLINE_SIZE}
-      />
-      <View style={styles.content}>
-        <View style={styles.titleRow}>
-          <AppText variant="section" numberOfLines={2} style={styles.content}>
-            {holeshot.name}
-          </AppText>
-          {bestLabel && <Badge tone="good" label={bestLabel} />}
-          {!hasReachedTarget && <Badge tone="fair" label={translate('holeshots.list.missed')} />}
-        </View>
-        <AppText variant="caption" color="mutedText" numberOfLines={1}>
-          {[time, approximateLabel, holeshot.notes.split('\n')[0]].filter(Boolean).join(' · ')}
-        </AppText>
-        <View style={styles.figureRow}>
-          <Figure
-            {...(hasReachedTarget
-              ? describeRunTime(holeshot.durationS)
-              : describeSpeed(holeshot.maxSpeedMps, unit))}
-          />
-          <AppText variant="unit" color="mutedText" maxFontSizeMultiplier={1.3}>
-            {hasReachedTarget
-              ? formatSpeedRange(holeshot.targetSpeedMps, unit)
-              : translate('holeshots.list.inTime', { time: formatRunTime(holeshot.durationS) })}
-          </AppText>
-        </View>
-      </View>
-      {isSelected !== null && (
-        <Icon
-          name={isSelected ? 'check-circle' : 'circle-outline'}
-          color={isSelected ? 'primary' : 'outline'}
-          size={28}
+    <SwipeToDelete onDelete={deleteRun}>
+      <PressableSurface
+        testID="holeshots.row"
+        accessibilityActions={[{ name: 'delete', label: translate('common.delete') }]}
+        onAccessibilityAction={() => void deleteRun()}
+        role={isSelected === null ? 'button' : 'checkbox'}
+        aria-checked={isSelected ?? undefined}
+        label={[holeshot.name, summarizeHoleshot(holeshot, unit), bestLabel, approximateLabel, time]
+          .filter(Boolean)
+          .join(', ')}
+        isDisabled={isDisabled}
+        onPress={() => onPress(holeshot.id)}
+        style={[useCardStyles().card, styles.row, isSelected && styles.selectedRow]}
+      >
+        <Sparkline
+          speedsMps={sparklineMps}
+          targetSpeedMps={holeshot.targetSpeedMps}
+          width={SPARKLINE_SIZE}
+          height={SPARKLINE_SIZE}
         />
-      )}
-    </PressableSurface>
+        <View style={styles.content}>
+          <View style={styles.titleRow}>
+            <AppText variant="section" numberOfLines={2} style={styles.content}>
+              {holeshot.name}
+            </AppText>
+            {bestLabel && <Badge tone="good" label={bestLabel} />}
+            {!hasReachedTarget && <Badge tone="fair" label={translate('holeshots.list.missed')} />}
+          </View>
+          <AppText variant="caption" color="mutedText" numberOfLines={1}>
+            {[time, approximateLabel, holeshot.notes.split('\n')[0]].filter(Boolean).join(' · ')}
+          </AppText>
+          <View style={styles.figureRow}>
+            <Figure
+              {...(hasReachedTarget
+                ? describeRunTime(holeshot.durationS)
+                : describeSpeed(holeshot.maxSpeedMps, unit))}
+            />
+            <AppText variant="unit" color="mutedText" maxFontSizeMultiplier={1.3}>
+              {hasReachedTarget
+                ? formatSpeedRange(holeshot.targetSpeedMps, unit)
+                : translate('holeshots.list.inTime', { time: formatRunTime(holeshot.durationS) })}
+            </AppText>
+          </View>
+        </View>
+        {isSelected !== null && (
+          <Icon
+            name={isSelected ? 'check-circle' : 'circle-outline'}
+            color={isSelected ? 'primary' : 'outline'}
+            size={28}
+          />
+        )}
+      </PressableSurface>
+    </SwipeToDelete>
   );
 });
 

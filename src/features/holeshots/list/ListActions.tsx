@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { translate } from '../../../i18n/translate';
 import { Button } from '../../../ui/Button';
 import { ButtonRow } from '../../../ui/ButtonRow';
-import { useControlSize } from '../../gauges/useControlSize';
+import { useControlSize } from '../../gauges/gaugeSizes';
 import { StartHoleshotButton } from '../StartHoleshotButton';
 import { useSavedRecords } from '../useHoleshots';
 import type { CompareSelection } from './useCompareSelection';

@@ -12,9 +12,9 @@ import { IconButton } from '../../../ui/IconButton';
 import { RenameSheet } from '../../../ui/NameForm';
 import { ScreenLayout } from '../../../ui/ScreenLayout';
 import { ExportButton } from '../../packages/ExportButton';
+import { useRemoveHoleshot } from '../useRemoveHoleshot';
 import { NotesSheet } from './NotesSheet';
 import { ResultAnalysis } from './ResultAnalysis';
-import { useRemoveHoleshot } from './useRemoveHoleshot';
 
 export function SavedResult({ holeshot }: { holeshot: Holeshot }): ReactElement {
   const { holeshots, formatDate } = useRuntime();
@@ -22,11 +22,7 @@ export function SavedResult({ holeshot }: { holeshot: Holeshot }): ReactElement 
   const [openSheet, setOpenSheet] = useState<'rename' | 'notes' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const { id, name, notes, startedAt, utcOffsetMinutes } = holeshot;
-  const deleteRun = useRemoveHoleshot(id, {
-    title: translate('holeshots.result.deleteTitle'),
-    message: translate('holeshots.result.deleteMessage', { name }),
-    confirmLabel: translate('common.delete'),
-  });
+  const deleteRun = useRemoveHoleshot(holeshot, 'delete', navigation.goBack);
 
   return (
     <ScreenLayout
@@ -61,7 +57,7 @@ export function SavedResult({ holeshot }: { holeshot: Holeshot }): ReactElement 
           label={translate('common.delete')}
           icon="trash-can-outline"
           variant="destructive"
-          onPress={deleteRun}
+          onPress={() => void deleteRun()}
         />
       </ButtonRow>
       <RenameSheet

@@ -9,25 +9,25 @@ import { SPACE } from '../../../theme/metrics';
 import { Button } from '../../../ui/Button';
 import { ScreenLayout } from '../../../ui/ScreenLayout';
 import { TextField } from '../../../ui/TextField';
+import { useRemoveHoleshot } from '../useRemoveHoleshot';
 import { FormScrollView } from './FormScrollView';
 import { NotesField } from './NotesField';
 import { RecentNames } from './RecentNames';
 import { ResultAnalysis } from './ResultAnalysis';
-import { useRemoveHoleshot } from './useRemoveHoleshot';
 import { useResultForm } from './useResultForm';
 
 export function UnsavedResult({ holeshot }: { holeshot: Holeshot }): ReactElement {
   const navigation = useNavigation();
   const form = useResultForm(holeshot);
-  const discardResult = useRemoveHoleshot(holeshot.id, {
-    title: translate('holeshots.result.discardTitle'),
-    message: translate('holeshots.result.discardMessage'),
-    confirmLabel: translate('holeshots.result.discard'),
-  });
+  const discardResult = useRemoveHoleshot(holeshot, 'discard', navigation.goBack);
 
   const actions = (
     <View style={styles.actions}>
-      <Button label={translate('holeshots.result.discard')} onPress={discardResult} style={styles.discard} />
+      <Button
+        label={translate('holeshots.result.discard')}
+        onPress={() => void discardResult()}
+        style={styles.discard}
+      />
       <Button
         label={translate('common.save')}
         variant="primary"
