@@ -33,8 +33,8 @@ export const SAMPLE_WAYPOINTS_BY_TRIP_ID: Record<string, SampleWaypoint[]> = {
     },
     {
       title: 'Swim stop',
-      lat: -33.818,
-      lon: 151.274,
+      lat: -33.8173,
+      lon: 151.275,
       notes: [
         { kind: 'photo', name: 'cove' },
         { kind: 'photo', name: 'sunset' },

@@ -54,7 +54,7 @@ export function MediaEdge({ edge, hasScrim, style, children, ...props }: MediaEd
 
 const styles = StyleSheet.create({
   edge: { zIndex: 1, gap: SPACE.xs, pointerEvents: 'box-none' },
-  scrim: { position: 'absolute', left: 0, right: 0, zIndex: -1, pointerEvents: 'none' },
+  scrim: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
   topScrim: { top: 0, bottom: -SCRIM_OVERHANG },
   bottomScrim: { top: -SCRIM_OVERHANG, bottom: 0 },
 });

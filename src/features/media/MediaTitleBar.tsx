@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,17 +5,13 @@ import { translate } from '../../i18n/translate';
 import { CONTROL_HEIGHT, SPACE } from '../../theme/metrics';
 import { AppText } from '../../ui/AppText';
 import { IconButton } from '../../ui/IconButton';
+import { useCloseScreen } from './useCloseScreen';
 
 export function MediaTitleBar({ title, action }: { title?: string; action?: ReactNode }): ReactElement {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   return (
     <View style={styles.bar}>
-      <IconButton
-        label={translate('common.close')}
-        icon="close"
-        variant="plain"
-        onPress={navigation.goBack}
-      />
+      <IconButton label={translate('common.close')} icon="close" variant="plain" onPress={closeScreen} />
       {title !== undefined && (
         <AppText
           variant="bodyStrong"

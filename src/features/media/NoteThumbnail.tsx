@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { translate } from '../../i18n/translate';
-import type { FilePath } from '../../lib/model/filePath';
 import type { MediaNote } from '../../lib/model/mediaNote';
+import { listTilePicturePaths } from '../../lib/waypoints/noteTiles';
 import { RADIUS } from '../../theme/metrics';
 import { createThemedStyles, ThemeProvider } from '../../theme/theme';
 import { AppText } from '../../ui/AppText';
@@ -18,11 +18,6 @@ interface NoteThumbnailProps {
   size: number;
 }
 
-/** A photo whose thumbnail is lost falls back to the photo itself. */
-function listPicturePaths({ kind, thumbnailPath, filePath }: MediaNote): FilePath[] {
-  return [thumbnailPath, kind === 'photo' ? filePath : null].filter((path) => path !== null);
-}
-
 function TileCaption({ text }: { text: string }): ReactElement {
   return (
     <AppText variant="tab" color="mutedText" numberOfLines={1} maxFontSizeMultiplier={1.1}>
@@ -34,7 +29,7 @@ function TileCaption({ text }: { text: string }): ReactElement {
 function PictureTile({ note, size }: NoteThumbnailProps): ReactElement {
   const styles = useStyles();
   const [failureCount, setFailureCount] = useState(0);
-  const uri = useFileUri(listPicturePaths(note)[failureCount] ?? null);
+  const uri = useFileUri(listTilePicturePaths(note)[failureCount] ?? null);
 
   if (uri === null && failureCount > 0) {
     return (

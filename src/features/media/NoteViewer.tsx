@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -11,7 +10,6 @@ import type { WaypointEntry } from '../../lib/waypoints/waypointEntry';
 import { SPACE } from '../../theme/metrics';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
-import { IconButton } from '../../ui/IconButton';
 import { Sheet } from '../../ui/Sheet';
 import { getWaypointTitle } from '../waypoints/waypointText';
 import { MediaEdge } from './MediaEdge';
@@ -19,7 +17,9 @@ import { MediaScreen } from './MediaScreen';
 import { MediaTitleBar } from './MediaTitleBar';
 import type { TripMedia } from './TripMediaLoader';
 import { useBarClearance } from './useBarClearance';
+import { useCloseScreen } from './useCloseScreen';
 import { useNotePlayer } from './useNotePlayer';
+import { ViewerControls } from './ViewerControls';
 import { ViewerPage } from './ViewerPage';
 import { ViewerTransport } from './ViewerTransport';
 import { WaypointCaption } from './WaypointCaption';
@@ -30,69 +30,76 @@ const MAX_ZOOM = 5;
 /** A downward pull of this many dp closes the viewer. */
 const CLOSE_DISTANCE = 120;
 
-interface NotePage {
+interface NoteViewerProps extends TripMedia {
+  noteId: string;
+  onSelect: (noteId: string) => void;
+}
+
+interface NotePagerProps extends Omit<NoteViewerProps, 'noteId'> {
+  notes: MediaNote[];
   note: MediaNote;
   waypoint: WaypointEntry;
 }
 
-interface NotePagerProps extends TripMedia {
-  pages: NotePage[];
-  page: NotePage;
-  onSelect: (noteId: string) => void;
-}
-
-function NotePager({ trip, waypoints, pages, page, onSelect }: NotePagerProps): ReactElement {
-  const { goBack } = useNavigation();
-  const { note, waypoint } = page;
-  const pageIndex = pages.indexOf(page);
+function NotePager({ trip, waypoints, notes, note, waypoint, onSelect }: NotePagerProps): ReactElement {
+  const closeScreen = useCloseScreen();
   const galleryRef = useRef<GalleryRefType>(null);
   const player = useNotePlayer(note);
   const { clearance, measureTopBar, measureBottomBar } = useBarClearance();
   const [isImmersive, setIsImmersive] = useState(false);
   const [isOverflowingById, setIsOverflowingById] = useState<Record<string, boolean>>({});
   const [isReading, setIsReading] = useState(false);
+  const noteIndex = notes.indexOf(note);
   const isTimed = isTimedNote(note);
+  const isOverflowing = isOverflowingById[note.id] === true;
   const hasPicture = note.kind === 'photo' || note.kind === 'video';
 
   useEffect(() => {
     if (isTimed) player.play();
   }, [isTimed, player]);
 
-  const selectPage = useCallback(
-    (index: number) => {
-      const selectedPage = pages[index];
-      if (selectedPage) onSelect(selectedPage.note.id);
-    },
-    [pages, onSelect],
-  );
-
-  function stepPage(step: 1 | -1): void {
-    galleryRef.current?.setIndex(pageIndex + step);
-    selectPage(pageIndex + step);
+  function handleIndexChange(index: number): void {
+    const selectedNote = notes[index];
+    if (selectedNote) onSelect(selectedNote.id);
   }
 
-  const toggleBars = useCallback(() => setIsImmersive((wasImmersive) => !wasImmersive), []);
+  function jumpToNote(index: number): void {
+    galleryRef.current?.setIndex(index);
+    handleIndexChange(index);
+  }
 
-  const closeOnPull = useCallback(
-    ({ translateY, released }: VerticalPullOptions) => {
-      'worklet';
-      if (released && translateY > CLOSE_DISTANCE) scheduleOnRN(goBack);
-    },
-    [goBack],
-  );
+  function handleTap(): void {
+    if (hasPicture) setIsImmersive(!isImmersive);
+    else if (isOverflowing) setIsReading(true);
+  }
+
+  // The gallery reports `released` on every frame while the page springs back.
+  function closeOnPull({ translateY, released }: VerticalPullOptions): void {
+    'worklet';
+    if (released && translateY > CLOSE_DISTANCE) scheduleOnRN(closeScreen);
+  }
 
   const renderPage = useCallback(
-    (renderedPage: NotePage) => (
+    (pageNote: MediaNote) => (
       <ViewerPage
-        note={renderedPage.note}
+        note={pageNote}
         clearance={clearance}
-        activePlayer={renderedPage.note.id === note.id ? player : null}
-        onTextOverflow={(noteId, isOverflowing) =>
-          setIsOverflowingById((previous) => ({ ...previous, [noteId]: isOverflowing }))
+        activePlayer={pageNote.id === note.id ? player : null}
+        onTextMeasured={(isTooTall) =>
+          setIsOverflowingById((previous) => ({ ...previous, [pageNote.id]: isTooTall }))
         }
       />
     ),
     [clearance, note.id, player],
+  );
+
+  const readAllButton = isOverflowing && (
+    <Button
+      label={translate('playback.viewer.readAll')}
+      icon="text-long"
+      size="compact"
+      onPress={() => setIsReading(true)}
+    />
   );
 
   return (
@@ -101,17 +108,17 @@ function NotePager({ trip, waypoints, pages, page, onSelect }: NotePagerProps): 
         <View style={styles.gallery}>
           <Gallery
             ref={galleryRef}
-            data={pages}
+            data={notes}
             renderItem={renderPage}
-            keyExtractor={(keyedPage) => keyedPage.note.id}
-            initialIndex={pageIndex}
+            keyExtractor={({ id }) => id}
+            initialIndex={noteIndex}
             windowSize={MOUNTED_PAGE_COUNT}
             gap={SPACE.lg}
             maxScale={MAX_ZOOM}
             zoomEnabled={note.kind === 'photo'}
             tapOnEdgeToItem={false}
-            onIndexChange={selectPage}
-            onTap={toggleBars}
+            onIndexChange={handleIndexChange}
+            onTap={handleTap}
             onVerticalPull={closeOnPull}
           />
         </View>
@@ -119,39 +126,17 @@ function NotePager({ trip, waypoints, pages, page, onSelect }: NotePagerProps): 
           <>
             <MediaEdge edge="top" hasScrim={hasPicture} onLayout={measureTopBar}>
               <MediaTitleBar
-                title={translate('playback.notePosition', { number: pageIndex + 1, total: pages.length })}
+                title={translate('playback.notePosition', { number: noteIndex + 1, total: notes.length })}
               />
             </MediaEdge>
-            <MediaEdge
-              edge="bottom"
-              hasScrim={hasPicture}
-              onLayout={measureBottomBar}
-              style={styles.bottomBar}
-            >
-              {isTimed && <ViewerTransport player={player} />}
-              {isOverflowingById[note.id] && (
-                <Button
-                  label={translate('playback.viewer.readAll')}
-                  icon="text-long"
-                  size="compact"
-                  onPress={() => setIsReading(true)}
-                />
-              )}
-              <View style={styles.captionRow}>
-                <WaypointCaption trip={trip} waypoint={waypoint} waypointCount={waypoints.length} />
-                <IconButton
-                  label={translate('playback.previous')}
-                  icon="chevron-left"
-                  isDisabled={pageIndex === 0}
-                  onPress={() => stepPage(-1)}
-                />
-                <IconButton
-                  label={translate('playback.next')}
-                  icon="chevron-right"
-                  isDisabled={pageIndex === pages.length - 1}
-                  onPress={() => stepPage(1)}
-                />
-              </View>
+            <MediaEdge edge="bottom" hasScrim={hasPicture} onLayout={measureBottomBar}>
+              <ViewerControls
+                notes={notes}
+                noteIndex={noteIndex}
+                caption={<WaypointCaption trip={trip} waypoint={waypoint} waypointCount={waypoints.length} />}
+                noteControl={isTimed ? <ViewerTransport player={player} /> : readAllButton}
+                onSelect={jumpToNote}
+              />
             </MediaEdge>
           </>
         )}
@@ -163,24 +148,14 @@ function NotePager({ trip, waypoints, pages, page, onSelect }: NotePagerProps): 
   );
 }
 
-interface NoteViewerProps extends TripMedia {
-  noteId: string;
-  onSelect: (noteId: string) => void;
-}
-
 /** Pages through every note of the trip, in the order of the movie. */
 export function NoteViewer({ noteId, ...props }: NoteViewerProps): ReactElement | null {
-  const pages = useMemo(
-    () => props.waypoints.flatMap((waypoint) => waypoint.notes.map((note) => ({ note, waypoint }))),
-    [props.waypoints],
-  );
-  const page = pages.find(({ note }) => note.id === noteId);
+  const notes = useMemo(() => props.waypoints.flatMap((entry) => entry.notes), [props.waypoints]);
+  const note = notes.find(({ id }) => id === noteId);
+  const waypoint = props.waypoints.find(({ id }) => id === note?.waypointId);
+  if (!note || !waypoint) return null;
   // The gallery keeps its own index, which goes stale when Undo or a late attachment inserts a note.
-  return page ? <NotePager key={pages.length} pages={pages} page={page} {...props} /> : null;
+  return <NotePager key={notes.length} notes={notes} note={note} waypoint={waypoint} {...props} />;
 }
 
-const styles = StyleSheet.create({
-  gallery: { position: 'absolute', inset: 0, zIndex: 0 },
-  bottomBar: { gap: SPACE.md },
-  captionRow: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.sm, pointerEvents: 'box-none' },
-});
+const styles = StyleSheet.create({ gallery: { position: 'absolute', inset: 0, zIndex: 0 } });

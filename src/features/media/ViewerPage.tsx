@@ -8,16 +8,19 @@ import type { MediaNote } from '../../lib/model/mediaNote';
 import { MAX_CARD_LENGTH } from '../../lib/movie/textCards';
 import type { NotePlayer } from '../../store/playback/notePlayer';
 import { SPACE } from '../../theme/metrics';
+import { FONT_FAMILY, getMaxFontScale, TEXT_STYLES } from '../../theme/textStyles';
 import { AppText } from '../../ui/AppText';
 import { Icon, type IconName } from '../../ui/Icon';
 import { NoteCard, type CardClearance } from './NoteCard';
 import { PhotoDisplay } from './PhotoDisplay';
+import { QuoteMark } from './QuoteMark';
 import { useNotePlayer } from './useNotePlayer';
 import { VideoDisplay } from './VideoDisplay';
 import { VoiceMemoDisplay } from './VoiceMemoDisplay';
 
 type FileKind = Exclude<MediaNote['kind'], 'text'>;
 
+const QUOTE_MARK_SIZE = 44;
 const UNAVAILABLE_ICONS: Record<FileKind, IconName> = {
   photo: 'image-off-outline',
   video: 'video-off-outline',
@@ -32,8 +35,7 @@ interface PageProps {
 interface ViewerPageProps extends PageProps {
   /** The viewer's player, on the current page only. */
   activePlayer: NotePlayer | null;
-  /** The note's text is taller than the page. */
-  onTextOverflow: (noteId: string, isOverflowing: boolean) => void;
+  onTextMeasured: (isTallerThanPage: boolean) => void;
 }
 
 function UnavailablePage({ kind, clearance }: { kind: FileKind; clearance: CardClearance }): ReactElement {
@@ -82,7 +84,7 @@ function TimedPage({ note, clearance, activePlayer }: ViewerPageProps): ReactEle
         <VideoDisplay note={note} player={player} />
       ) : (
         <NoteCard clearance={clearance}>
-          <VoiceMemoDisplay note={note} player={player} />
+          <VoiceMemoDisplay note={note} player={player} hasTime={false} />
         </NoteCard>
       )}
     </View>
@@ -90,23 +92,30 @@ function TimedPage({ note, clearance, activePlayer }: ViewerPageProps): ReactEle
 }
 
 /** The gallery takes every touch, so this scroll view only measures and clips. Read All scrolls. */
-function TextPage({ note, clearance, onTextOverflow }: ViewerPageProps): ReactElement {
-  const { width, height } = useWindowDimensions();
+function TextPage({ note, clearance, onTextMeasured }: ViewerPageProps): ReactElement {
+  const { width, height, fontScale } = useWindowDimensions();
   const text = note.text ?? '';
-  const availableHeight = height - clearance.top - clearance.bottom;
+  const variant = text.length > MAX_CARD_LENGTH ? 'section' : 'title';
+  const lineHeight = TEXT_STYLES[variant].lineHeight * Math.min(fontScale, getMaxFontScale(variant));
+  const availableHeight = height - clearance.top - clearance.bottom - QUOTE_MARK_SIZE;
+  const maxHeight = Math.max(1, Math.floor(availableHeight / lineHeight)) * lineHeight;
   return (
     <View style={{ width, height }}>
       <NoteCard clearance={clearance}>
+        <QuoteMark size={QUOTE_MARK_SIZE} />
         <ScrollView
           // A new key measures again when only the available height changes.
-          key={availableHeight}
+          key={maxHeight}
           scrollEnabled={false}
-          style={styles.textFrame}
-          onContentSizeChange={(_, contentHeight) => onTextOverflow(note.id, contentHeight > availableHeight)}
+          style={[styles.textFrame, { maxHeight }]}
+          onContentSizeChange={(_, contentHeight) =>
+            onTextMeasured(contentHeight > maxHeight + lineHeight / 2)
+          }
           testID="viewer.text"
         >
-          <Icon name="format-quote-open" size={44} color="primary" />
-          <AppText variant={text.length > MAX_CARD_LENGTH ? 'section' : 'title'}>{text}</AppText>
+          <AppText variant={variant} style={styles.text}>
+            {text}
+          </AppText>
         </ScrollView>
       </NoteCard>
     </View>
@@ -127,4 +136,5 @@ export function ViewerPage(props: ViewerPageProps): ReactElement {
 const styles = StyleSheet.create({
   unavailable: { alignItems: 'center', gap: SPACE.sm },
   textFrame: { flexGrow: 0 },
+  text: { fontFamily: FONT_FAMILY.semiBold },
 });

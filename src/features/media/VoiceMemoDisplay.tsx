@@ -16,10 +16,12 @@ import { Waveform } from './Waveform';
 interface VoiceMemoDisplayProps {
   note: MediaNote;
   player: NotePlayer;
+  /** False where a scrubber shows the time. */
+  hasTime?: boolean;
 }
 
 /** A memo's large waveform, which fills as it plays, and its time. */
-export function VoiceMemoDisplay({ note, player }: VoiceMemoDisplayProps): ReactElement {
+export function VoiceMemoDisplay({ note, player, hasTime = true }: VoiceMemoDisplayProps): ReactElement {
   const { height } = useWindowDimensions();
   const positionS = useStore(player.state, (state) => state.positionS);
   const duration = formatMediaDuration(player.durationS);
@@ -32,9 +34,11 @@ export function VoiceMemoDisplay({ note, player }: VoiceMemoDisplayProps): React
         <AppText variant="section" maxFontSizeMultiplier={1.3} style={styles.title}>
           {translate('playback.kind.audio')}
         </AppText>
-        <AppText variant="figureXs" color="mutedText" maxFontSizeMultiplier={1.3}>
-          {`${position} / ${duration}`}
-        </AppText>
+        {hasTime && (
+          <AppText variant="figureXs" color="mutedText" maxFontSizeMultiplier={1.3}>
+            {`${position} / ${duration}`}
+          </AppText>
+        )}
       </View>
       <Waveform
         levels={note.waveform ?? []}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { translate } from '../../i18n/translate';
 import type { MediaNote } from '../../lib/model/mediaNote';
 import type { Trip } from '../../lib/model/trip';
+import { selectTiledNotes } from '../../lib/waypoints/noteTiles';
 import type { WaypointEntry } from '../../lib/waypoints/waypointEntry';
 import { CONTROL_HEIGHT, RADIUS, SPACE } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
@@ -19,8 +20,6 @@ import { useWaypointDetails } from './useWaypointDetails';
 const TILE_SIZE = 72;
 const TILE_GAP = 6;
 const MARKER_SIZE = 30;
-/** Bounds the cost of a row. The last tile stands for the notes that are left out. */
-const MAX_TILE_COUNT = 8;
 
 interface WaypointTimelineItemProps {
   trip: Trip;
@@ -45,7 +44,7 @@ function TextTile({ text }: { text: string }): ReactElement {
 function NoteTiles({ tripId, notes }: { tripId: string; notes: readonly MediaNote[] }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const shownNotes = notes.length > MAX_TILE_COUNT ? notes.slice(0, MAX_TILE_COUNT - 1) : notes;
+  const shownNotes = selectTiledNotes(notes);
   const firstHiddenNote = notes[shownNotes.length];
   const hiddenCount = notes.length - shownNotes.length;
   const openNote = ({ id }: MediaNote): void => navigation.navigate('NoteViewer', { tripId, noteId: id });

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { sum } from 'd3-array';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -9,14 +8,16 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { useSetting } from '../../hooks/useSetting';
 import { describeDistance, describeDuration, describeSpeed } from '../../i18n/measurements';
 import { translate } from '../../i18n/translate';
-import { MAX_CONTENT_WIDTH, SPACE } from '../../theme/metrics';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACE } from '../../theme/metrics';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Figure } from '../../ui/Figure';
 import { useIsLandscape } from '../../ui/useIsLandscape';
 import { CardBackdrop } from '../media/CardBackdrop';
+import { MEDIA_THEME } from '../media/mediaTheme';
 import type { TripMedia } from '../media/TripMediaLoader';
+import { useCloseScreen } from '../media/useCloseScreen';
 import { RouteThumbnail } from '../trips/RouteThumbnail';
 import { CROSS_FADE_MS } from './MovieStage';
 
@@ -26,7 +27,7 @@ interface MovieEndCardProps extends TripMedia {
   onReplay: () => void;
 }
 
-function TripFigures({ trip }: Pick<TripMedia, 'trip'>): ReactElement {
+function EndFigures({ trip }: Pick<TripMedia, 'trip'>): ReactElement {
   const units = useSetting('units');
   return (
     <View style={styles.figures}>
@@ -56,14 +57,14 @@ export function MovieEndCard({
   notice,
   onReplay,
 }: MovieEndCardProps): ReactElement {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { formatDate } = useRuntime();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isLandscape = useIsLandscape();
   const routeSize = isLandscape
     ? Math.min(height * 0.58, width * 0.28)
-    : Math.min(height * 0.5 - 150, width * 0.72);
+    : Math.min(height * 0.6 - 190, width * 0.8);
   const summary = [
     formatDate(trip.startedAt, trip.utcOffsetMinutes, 'fullDate'),
     translate('playback.movie.waypointCount', { count: waypoints.length }),
@@ -80,7 +81,9 @@ export function MovieEndCard({
       <CardBackdrop />
       <ScrollView style={{ marginTop: topBarHeight }} contentContainerStyle={[styles.scrollContent, padding]}>
         <View style={[styles.content, isLandscape && styles.landscapeContent]}>
-          <RouteThumbnail tripId={trip.id} size={routeSize} />
+          <View style={[styles.routePanel, !isLandscape && styles.uprightRoutePanel]}>
+            <RouteThumbnail tripId={trip.id} size={routeSize} />
+          </View>
           <View style={[styles.details, isLandscape && styles.landscapeDetails]}>
             {notice}
             <View style={styles.titles}>
@@ -94,7 +97,7 @@ export function MovieEndCard({
                 {summary}
               </AppText>
             </View>
-            <TripFigures trip={trip} />
+            <EndFigures trip={trip} />
             <ButtonRow>
               <Button
                 label={translate('playback.movie.replay')}
@@ -102,7 +105,7 @@ export function MovieEndCard({
                 variant="primary"
                 onPress={onReplay}
               />
-              <Button label={translate('common.done')} onPress={navigation.goBack} />
+              <Button label={translate('common.done')} onPress={closeScreen} />
             </ButtonRow>
           </View>
         </View>
@@ -118,6 +121,13 @@ const styles = StyleSheet.create({
   landscapeContent: { flexDirection: 'row', gap: SPACE.xxl },
   details: { alignSelf: 'stretch', justifyContent: 'center', gap: SPACE.lg },
   landscapeDetails: { flex: 1, gap: SPACE.md },
+  routePanel: {
+    alignItems: 'center',
+    borderRadius: RADIUS.sheet,
+    overflow: 'hidden',
+    backgroundColor: MEDIA_THEME.colors.tint,
+  },
+  uprightRoutePanel: { alignSelf: 'stretch' },
   titles: { gap: 2 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACE.md },
 });

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../../hooks/useRuntime';
@@ -25,8 +25,6 @@ import { useAutoHide } from './useAutoHide';
 import { useMovieSession } from './useMovieSession';
 
 const ROUTE_INSET_SIZE = 92;
-/** On a shorter screen the controls shrink, to leave room for the picture. */
-const MIN_ROOMY_HEIGHT = 640;
 const UPRIGHT_CLEARANCE = { top: SPACE.sm, bottom: SPACE.sm };
 
 /** Upright, the picture lies between the bars. In landscape it fills the screen, and the controls hide. */
@@ -35,7 +33,6 @@ export function MoviePlayer({ trip, waypoints }: TripMedia): ReactElement {
   const session = useMovieSession(waypoints);
   const { itemIndex, isPaused, skippedCount, startCount } = useStore(session.state);
   const isTvLayout = useIsLandscape();
-  const isCompact = useWindowDimensions().height < MIN_ROOMY_HEIGHT;
   const hasEnded = itemIndex === session.items.length;
   const isPlaying = !isPaused && !hasEnded;
   const { isHidden, showControls, hideControls } = useAutoHide(isTvLayout && isPlaying);
@@ -43,7 +40,7 @@ export function MoviePlayer({ trip, waypoints }: TripMedia): ReactElement {
   const [isCastSheetOpen, setIsCastSheetOpen] = useState(false);
   // The last caption stays in place while the end card fades in over it.
   const item = session.items[itemIndex] ?? session.items.at(-1);
-  const hasScrim = isTvLayout && !hasEnded && (item?.note.kind === 'photo' || item?.note.kind === 'video');
+  const hasScrim = isTvLayout && !hasEnded;
   useScreenAwake('movie', isPlaying);
 
   function runCommand(type: TransportCommand): void {
@@ -57,9 +54,7 @@ export function MoviePlayer({ trip, waypoints }: TripMedia): ReactElement {
     else casting.openCastSettings().catch(() => setIsCastSheetOpen(true));
   }
 
-  const transport = !isHidden && (
-    <MovieTransport isPaused={isPaused} isCompact={isCompact} onCommand={runCommand} />
-  );
+  const transport = !isHidden && <MovieTransport isPaused={isPaused} onCommand={runCommand} />;
 
   return (
     <>
@@ -94,7 +89,9 @@ export function MoviePlayer({ trip, waypoints }: TripMedia): ReactElement {
             <View style={[styles.captionRow, isTvLayout && styles.tvCaptionRow]}>
               <WaypointCaption trip={trip} waypoint={item.waypoint} waypointCount={waypoints.length} />
               {isTvLayout && transport}
-              <RouteThumbnail tripId={trip.id} size={ROUTE_INSET_SIZE} marker={item.waypoint} />
+              <View style={isTvLayout && !isHidden && styles.tvInset}>
+                <RouteThumbnail tripId={trip.id} size={ROUTE_INSET_SIZE} marker={item.waypoint} />
+              </View>
             </View>
             {!isTvLayout && transport}
           </MediaEdge>
@@ -128,5 +125,7 @@ const styles = StyleSheet.create({
   stage: { zIndex: 0, overflow: 'hidden' },
   uprightStage: { flex: 1 },
   captionRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg, pointerEvents: 'box-none' },
+  // As wide as the caption, which centres the controls between them.
+  tvInset: { flex: 1, alignItems: 'flex-end', pointerEvents: 'none' },
   tvCaptionRow: { alignItems: 'flex-end' },
 });

@@ -17,6 +17,7 @@ import { computeProgressSegments } from '../../lib/movie/progressSegments';
 import type { MovieSession } from '../../store/playback/movieSession';
 import { RADIUS } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
+import { SCRIM_COLOR } from '../media/mediaTheme';
 
 interface ActiveFillProps {
   session: MovieSession;
@@ -81,6 +82,8 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
     borderRadius: RADIUS.pill,
     backgroundColor: `${colors.text}59`,
+    // Sets the bar off from a bright sky while no scrim is behind it.
+    boxShadow: `0 0 3px ${SCRIM_COLOR}`,
   },
   fill: { flex: 1, transformOrigin: 'left', backgroundColor: colors.text },
 }));

@@ -1,13 +1,7 @@
 import { Image } from 'expo-image';
 import { memo, useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, {
-  ReduceMotion,
-  useAnimatedStyle,
-  useSharedValue,
-  withDelay,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import type { MediaNote } from '../../lib/model/mediaNote';
@@ -28,21 +22,29 @@ interface MovieStageProps {
   clearance: CardClearance;
 }
 
-/** The current layer fades in on top. The one before stays opaque beneath it, so black never shows through. */
-function FadingLayer({ isCurrent, children }: { isCurrent: boolean; children: ReactNode }): ReactElement {
-  const opacity = useSharedValue(isCurrent ? 1 : 0);
+interface FadingLayerProps {
+  /** The layer's item index minus the current one. */
+  offset: number;
+  children: ReactNode;
+}
+
+/**
+ * Layers stack in item order, and those up to the current one are opaque, so black never shows through a
+ * cross-fade. The order is fixed because restacking detaches a video's surface on Android.
+ */
+function FadingLayer({ offset, children }: FadingLayerProps): ReactElement {
+  const targetOpacity = offset <= 0 ? 1 : 0;
+  const opacity = useSharedValue(targetOpacity);
   useEffect(() => {
-    opacity.value = isCurrent
-      ? withTiming(1, { duration: CROSS_FADE_MS })
-      : withDelay(CROSS_FADE_MS, withTiming(0, { duration: 0 }), ReduceMotion.Never);
-  }, [opacity, isCurrent]);
+    opacity.value = withTiming(targetOpacity, { duration: CROSS_FADE_MS });
+  }, [opacity, targetOpacity]);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.value }));
 
   return (
     <Animated.View
-      aria-hidden={!isCurrent}
-      testID={isCurrent ? 'movie.currentItem' : 'movie.standbyItem'}
-      style={[styles.layer, isCurrent && styles.currentLayer, fadeStyle]}
+      aria-hidden={offset !== 0}
+      testID={offset === 0 ? 'movie.currentItem' : 'movie.standbyItem'}
+      style={[styles.layer, fadeStyle]}
     >
       {children}
     </Animated.View>
@@ -95,7 +97,7 @@ const ItemContent = memo(function ItemContent({
 export function MovieStage({ session, clearance }: MovieStageProps): ReactElement[] {
   const movie = useStore(session.state);
   return listMountedIndexes(session.items, movie).map((itemIndex) => (
-    <FadingLayer key={itemIndex} isCurrent={itemIndex === movie.itemIndex}>
+    <FadingLayer key={itemIndex} offset={itemIndex - movie.itemIndex}>
       <ItemContent session={session} clearance={clearance} itemIndex={itemIndex} />
     </FadingLayer>
   ));
@@ -103,6 +105,6 @@ export function MovieStage({ session, clearance }: MovieStageProps): ReactElemen
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, pointerEvents: 'none', backgroundColor: MEDIA_BACKGROUND },
-  currentLayer: { zIndex: 1 },
+
   backdrop: { position: 'absolute', inset: 0, opacity: 0.45, transform: [{ scale: 1.2 }] },
 });

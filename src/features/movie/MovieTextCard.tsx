@@ -7,8 +7,8 @@ import type { TextCard } from '../../lib/movie/movieItems';
 import { SPACE } from '../../theme/metrics';
 import { FONT_FAMILY, TEXT_STYLES } from '../../theme/textStyles';
 import { AppText } from '../../ui/AppText';
-import { Icon } from '../../ui/Icon';
 import { useIsLandscape } from '../../ui/useIsLandscape';
+import { QuoteMark } from '../media/QuoteMark';
 
 /** The short side of the screen on which a card is set at the title size. */
 const REFERENCE_SIZE = 390;
@@ -22,7 +22,7 @@ export function MovieTextCard({ card }: { card: TextCard }): ReactElement {
 
   return (
     <View style={isLandscape && styles.row}>
-      <Icon name="format-quote-open" size={fontSize * 1.6} color="primary" />
+      <QuoteMark size={fontSize * 1.6} />
       <View style={[styles.text, isLandscape && styles.textBesideIcon]}>
         <AppText allowFontScaling={false} style={[styles.quote, { fontSize, lineHeight: fontSize * 1.25 }]}>
           {card.text}

@@ -6,16 +6,17 @@ import { CONTROL_HEIGHT, SPACE } from '../../theme/metrics';
 import { Icon, type IconName } from '../../ui/Icon';
 import { PressableSurface } from '../../ui/PressableSurface';
 import { PlayPauseButton } from '../media/PlayPauseButton';
+import { useIsCompact } from '../media/useIsCompact';
 
 export type TransportCommand = 'play' | 'pause' | 'previous' | 'next';
 
 interface MovieTransportProps {
   isPaused: boolean;
-  isCompact: boolean;
   onCommand: (command: TransportCommand) => void;
 }
 
-export function MovieTransport({ isPaused, isCompact, onCommand }: MovieTransportProps): ReactElement {
+export function MovieTransport({ isPaused, onCommand }: MovieTransportProps): ReactElement {
+  const isCompact = useIsCompact();
   const renderSkipButton = (command: 'previous' | 'next', icon: IconName): ReactElement => (
     <PressableSurface
       label={translate(`playback.${command}`)}
@@ -41,7 +42,13 @@ export function MovieTransport({ isPaused, isCompact, onCommand }: MovieTranspor
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.xl },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xl,
+    marginTop: SPACE.sm,
+  },
   compactRow: { gap: SPACE.sm },
   skip: {
     width: CONTROL_HEIGHT.button,

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 
 import { useRuntime } from '../../hooks/useRuntime';
 import { buildMovieItems } from '../../lib/movie/movieItems';
@@ -9,6 +9,7 @@ import type { MovieSession } from '../../store/playback/movieSession';
 export function useMovieSession(waypoints: readonly WaypointEntry[]): MovieSession {
   const { playback } = useRuntime();
   const [session] = useState(() => playback.createMovieSession(buildMovieItems(waypoints)));
-  useEffect(() => session.open(), [session]);
+  // Before the first paint, so that the controls never show the movie as paused.
+  useLayoutEffect(() => session.open(), [session]);
   return session;
 }

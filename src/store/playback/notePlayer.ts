@@ -3,12 +3,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { logError } from '../../lib/async/logError';
 import { clampValue } from '../../lib/math/clamp';
 import type { MediaNote } from '../../lib/model/mediaNote';
+import type { CancelTimer } from '../../services/clock';
 import type { MediaPlayer, PlayerEvent } from '../../services/mediaPlayer';
 import type { Services } from '../../services/services';
 import type { PlaybackFocus } from './playbackFocus';
 
-/** A native player reports a stop just before it reports the end. A stop this close is no interruption. */
-const END_TOLERANCE_S = 0.5;
+/** A native player also reports a stop just before the end and during a seek. A longer one is an interruption. */
+const INTERRUPTION_DELAY_MS = 300;
 
 export interface NotePlayerState {
   /** `playing` includes the wait for the file to load. */
@@ -38,14 +39,13 @@ const INITIAL_STATE: NotePlayerState = { status: 'paused', isLoaded: false, posi
 
 /** Pass no `focus` when the owner of the player holds the focus itself. */
 export function createNotePlayer(
-  { mediaPlayers, files }: Pick<Services, 'mediaPlayers' | 'files'>,
+  { mediaPlayers, files, clock }: Services,
   note: NoteSource,
   focus?: PlaybackFocus,
 ): NotePlayer {
   const state = createStore(() => INITIAL_STATE);
   const durationS = note.durationS ?? 0;
-  /** False from `play` until the native player confirms it, so that a late report of a stop is ignored. */
-  let hasStarted = false;
+  let cancelInterruption: CancelTimer | undefined;
   let unsubscribe: (() => void) | null = null;
 
   const isPlaying = (): boolean => state.getState().status === 'playing';
@@ -56,7 +56,7 @@ export function createNotePlayer(
   }
 
   function startLoadedPlayer(): void {
-    hasStarted = false;
+    cancelInterruption?.();
     try {
       getLoadedPlayer()?.play();
     } catch (error) {
@@ -75,13 +75,11 @@ export function createNotePlayer(
   }
 
   function handlePlayingChange(isNativePlaying: boolean): void {
-    if (isNativePlaying) {
-      hasStarted = true;
-      // expo-audio resumes by itself after a call or backgrounding, although the app has paused.
-      if (!isPlaying()) getLoadedPlayer()?.pause();
-    } else if (hasStarted && durationS - state.getState().positionS > END_TOLERANCE_S) {
-      pause();
-    }
+    cancelInterruption?.();
+    if (isNativePlaying === isPlaying()) return;
+    // expo-audio resumes by itself after a call or backgrounding, although the app has paused.
+    if (isNativePlaying) getLoadedPlayer()?.pause();
+    else cancelInterruption = clock.startTimer(pause, INTERRUPTION_DELAY_MS);
   }
 
   function handleEvent(event: PlayerEvent): void {
@@ -115,6 +113,7 @@ export function createNotePlayer(
 
   function closeFile(): void {
     unsubscribe?.();
+    cancelInterruption?.();
     // The native release completes later, on the main thread.
     getLoadedPlayer()?.pause();
     state.getState().mediaPlayer?.release();
