@@ -141,7 +141,12 @@ function NotePager({ trip, waypoints, notes, note, waypoint, onSelect }: NotePag
           </>
         )}
       </MediaScreen>
-      <Sheet isOpen={isReading} title={getWaypointTitle(waypoint)} onClose={() => setIsReading(false)}>
+      <Sheet
+        isOpen={isReading}
+        title={getWaypointTitle(waypoint)}
+        onClose={() => setIsReading(false)}
+        testID="viewer.textSheet"
+      >
         <AppText selectable>{note.text}</AppText>
       </Sheet>
     </>

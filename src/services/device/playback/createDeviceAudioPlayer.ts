@@ -41,7 +41,11 @@ export function createDeviceAudioPlayer(uri: string): MediaPlayer {
 
   return {
     play: () => nativePlayer.play(),
-    pause: () => nativePlayer.pause(),
+    pause() {
+      // iOS may send no status for a pause, and a resume by the system must still count as a change.
+      wasPlaying = false;
+      nativePlayer.pause();
+    },
     // The default tolerance on iOS is unbounded.
     seekTo: (positionS) => void nativePlayer.seekTo(positionS, 0, 0).catch(logError),
     subscribe: events.subscribe,
