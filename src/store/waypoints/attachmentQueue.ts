@@ -22,6 +22,7 @@ import {
   type TripContent,
 } from './tripContent';
 import type { WaypointRef } from './waypointEditor';
+import { WaypointError } from './waypointError';
 
 const MIME_TYPES = { photo: 'image/jpeg', video: 'video/mp4', audio: 'audio/mp4' };
 
@@ -78,9 +79,10 @@ export function createAttachmentQueue(
   const findAttachment = ({ attachments }: TripContent, id: string): PendingAttachment | undefined =>
     attachments.find((attachment) => attachment.id === id);
 
+  /** The note is the group's owner, so a deletion that failed cannot remove a note that Retry has saved since. */
   const deleteStoredAttachment = (tripId: string, content: TripContent, id: string): Promise<void> =>
     pendingOperations.deleteGroup({
-      ownerKey: getAttachmentCollection(database, tripId).getKey(id),
+      ownerKey: getNoteCollection(database, tripId).getKey(id),
       ...listNoteDependents(database, tripId, content, [id]),
     });
 
@@ -93,13 +95,19 @@ export function createAttachmentQueue(
 
   async function writeNote(tripId: string, attachment: Attachment): Promise<void> {
     const { id } = attachment;
+
+    function checkPending(content: TripContent): void {
+      if (!findAttachment(content, id)) throw new WaypointError('deleted', `attachment ${id} was deleted`);
+    }
+
     await editContent(tripId, async (content) => {
-      if (findAttachment(content, id)) await stageAttachment(context, tripId, attachment);
+      checkPending(content);
+      await stageAttachment(context, tripId, attachment);
       return {};
     });
     const encodedFiles = await encodeAttachment(services, tripId, attachment);
     await editContent(tripId, async (content) => {
-      if (!findAttachment(content, id)) return {};
+      checkPending(content);
       const note = await installNoteFiles(files, tripId, attachment, encodedFiles);
       const waypoints = upsertNote(content, note);
       await insertRecord(getNoteCollection(database, tripId), note);

@@ -65,6 +65,7 @@ export function createWaypointModule(dependencies: WaypointDependencies): Waypoi
   }
 
   async function readPositionAtTime(tripId: string, timestampMs: number): Promise<WaypointPosition> {
+    contentStore.checkOwnership(tripId);
     const { points } = await readTrackPoints(database, tripId);
     const point = interpolatePoint(points, timestampMs);
     if (!point) throw new WaypointError('noFix', `trip ${tripId} has no track point`);

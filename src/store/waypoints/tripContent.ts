@@ -61,11 +61,16 @@ export async function readTripContent(database: Database, tripId: string): Promi
   // A kill between writing a note and removing its draft leaves a draft that equals the note.
   const isSaved = (draft: TextDraft): boolean =>
     notes.values.some(({ id, text }) => id === draft.id && text === draft.text.trim());
+  const hasWaypoint = ({ waypointId }: Attachment): boolean =>
+    waypoints.values.some(({ id }) => id === waypointId);
 
   return {
     waypoints: buildEntries(waypoints.values, notes.values),
     drafts: drafts.values.filter((draft) => !isSaved(draft)),
-    attachments: sortByOrder(attachments.values).map((attachment) => ({ ...attachment, failure: null })),
+    attachments: sortByOrder(attachments.values.filter(hasWaypoint)).map((attachment) => ({
+      ...attachment,
+      failure: null,
+    })),
     deletedNotes: [],
     unreadableCount: waypoints.unreadableIds.length + notes.unreadableIds.length,
   };
