@@ -2,15 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import type { SimulatedMedia } from '../../dev/standIns/capture/simulatedMediaPicker';
 import { launchHeadlessApp, relaunchHeadlessApp, type HeadlessApp } from '../../dev/standIns/headlessApp';
-import { deliverFixes } from '../../dev/simulator/recordTrackLog';
 import type { Trip } from '../../src/lib/model/trip';
 import { getWaypointCollection } from '../../src/storage/tripRecords';
 import type { PickerChoice } from '../../src/store/waypoints/pickerCapture';
 import type { WaypointRef } from '../../src/store/waypoints/waypointEditor';
+import { settlePromises } from './fixes';
 import { buildTrip, buildWaypoint } from './records';
-
-export const METERS_PER_LATITUDE_DEGREE = 111_195;
-export const START_LAT = -33.86;
 
 export interface WaypointApp extends HeadlessApp {
   ref: WaypointRef;
@@ -31,20 +28,6 @@ export async function launchWithWaypoint(overrides?: Partial<Trip>, platform: 'i
 
 export async function relaunch(app: WaypointApp): Promise<WaypointApp> {
   return { ...(await relaunchHeadlessApp(app)), ref: app.ref };
-}
-
-/** Delivers one fix a second for second `firstS` to `lastS` of a run due north at 10 m/s. */
-export function driveNorth(app: HeadlessApp, firstS: number, lastS: number) {
-  const nowMs = app.services.clock.getTimeMs();
-  const fixes = Array.from({ length: lastS - firstS + 1 }, (_, index) => ({
-    timestampMs: nowMs + (index + 1) * 1000,
-    lat: START_LAT + ((firstS + index) * 10) / METERS_PER_LATITUDE_DEGREE,
-    lon: 151.26,
-    speedMps: 10,
-    courseDeg: 0,
-    accuracyM: 4,
-  }));
-  return deliverFixes(app, fixes);
 }
 
 export function pickMedia(
@@ -75,14 +58,9 @@ export function listFiles({ services }: HeadlessApp) {
   return [...services.disk.partsByPath.keys()].sort();
 }
 
-/** Resolves once every promise that needs no timer has settled. */
-export function flushPromises() {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
-
 /** Advances the clock in steps, so that the code under test can start its next timer after each. */
 export async function advanceInSteps({ services }: HeadlessApp, durationMs: number) {
-  await flushPromises();
+  await settlePromises();
   for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 100) {
     services.clock.advanceTime(100);
     await Promise.resolve();

@@ -1,7 +1,7 @@
 import type { SimulatedMedia } from '../../../dev/standIns/capture/simulatedMediaPicker';
+import { settlePromises } from '../../support/fixes';
 import {
   addTextNote,
-  flushPromises,
   launchWithWaypoint,
   listFiles,
   listNotes,
@@ -38,7 +38,7 @@ async function holdEncoding(app: WaypointApp) {
     return encodedPhoto;
   });
   const outcomes = pickMedia(app, 'photo', [PHOTO]);
-  await flushPromises();
+  await settlePromises();
   return { outcomes, finishEncoding: () => finishEncoding() };
 }
 
@@ -146,7 +146,7 @@ describe('permission and space', () => {
     const app = await launchWithWaypoint();
     const { runtime, services, ref } = app;
     services.mediaPicker.setNextResult(
-      flushPromises().then(() => (services.files.setAvailableBytes(0), [PHOTO])),
+      settlePromises().then(() => (services.files.setAvailableBytes(0), [PHOTO])),
     );
     expect(await runtime.waypoints.pickMedia(ref, 'photo')).toMatchObject([{ failure: 'storageFull' }]);
     services.files.setAvailableBytes(null);

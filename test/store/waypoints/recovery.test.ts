@@ -1,8 +1,7 @@
 import { launchHeadlessApp } from '../../../dev/standIns/headlessApp';
+import { driveBoat, settlePromises } from '../../support/fixes';
 import {
   addTripWithWaypoint,
-  driveNorth,
-  flushPromises,
   launchWithWaypoint,
   listNotes,
   pickMedia,
@@ -19,7 +18,7 @@ async function openCamera(
 ) {
   app.services.mediaPicker.setNextResult(new Promise(() => {}));
   void startCapture();
-  await flushPromises();
+  await settlePromises();
 }
 
 async function killBehindCamera(platform: 'ios' | 'android') {
@@ -32,7 +31,7 @@ async function killBehindCamera(platform: 'ios' | 'android') {
 async function killBehindPhotoButton() {
   const launchedApp = await launchHeadlessApp({ platform: 'android' });
   const tripId = await launchedApp.runtime.recording.startTrip();
-  await driveNorth(launchedApp, 0, 5);
+  await driveBoat(launchedApp, { count: 6 });
   const app = { ...launchedApp, ref: { tripId, waypointId: '' } };
   await openCamera(app, () => app.runtime.waypoints.addPhotoWaypoint(tripId));
   return relaunch(app);

@@ -1,29 +1,30 @@
 import { randomUUID } from 'node:crypto';
 
 import { launchHeadlessApp } from '../../../dev/standIns/headlessApp';
+import { computeDistanceM, type Coordinates } from '../../../src/lib/geo/coordinates';
 import { getNoteCollection } from '../../../src/storage/tripRecords';
+import { driveBoat, START_POSITION } from '../../support/fixes';
 import {
   addTextNote,
-  driveNorth,
   launchWithWaypoint,
   listFiles,
   listNotes,
-  METERS_PER_LATITUDE_DEGREE,
   pickMedia,
   readContent,
   relaunch,
-  START_LAT,
   type WaypointApp,
 } from '../../support/waypointApp';
 
 async function launchUnderWay() {
   const app = await launchHeadlessApp();
   const tripId = await app.runtime.recording.startTrip();
-  await driveNorth(app, 0, 20);
+  await driveBoat(app, { count: 21 });
   return { app, tripId, waypoints: app.runtime.waypoints };
 }
 
-const getNorthingM = ({ lat }: { lat: number }) => Math.round((lat - START_LAT) * METERS_PER_LATITUDE_DEGREE);
+/** The first fix is 10 m from START_POSITION. */
+const getDistanceFromStartM = (waypoint: Coordinates) =>
+  Math.round(computeDistanceM(START_POSITION, waypoint)) - 10;
 
 async function listTitles({ runtime, ref }: WaypointApp) {
   return (await runtime.waypoints.loadWaypoints(ref.tripId)).map(({ number, title }) => `${number} ${title}`);
@@ -48,20 +49,20 @@ describe('under way', () => {
     await waypoints.addWaypoint(tripId);
     const [waypoint] = await waypoints.loadWaypoints(tripId);
     expect(waypoint).toMatchObject({ t: tapTime, speedMps: 10, distanceM: expect.closeTo(200, 0) });
-    expect(getNorthingM(waypoint!)).toBe(200);
+    expect(getDistanceFromStartM(waypoint!)).toBe(200);
   });
 
   test('a photo confirmed 30 s later stays at the position of the tap', async () => {
     const { app, tripId, waypoints } = await launchUnderWay();
     app.services.mediaPicker.setNextResult(
       Promise.resolve().then(async () => {
-        await driveNorth(app, 21, 50);
+        await driveBoat(app, { count: 30 });
         return [{ kind: 'photo' }];
       }),
     );
     await waypoints.addPhotoWaypoint(tripId);
     const [waypoint] = await waypoints.loadWaypoints(tripId);
-    expect([getNorthingM(waypoint!), waypoint!.notes.length]).toEqual([200, 1]);
+    expect([getDistanceFromStartM(waypoint!), waypoint!.notes.length]).toEqual([200, 1]);
     expect(app.runtime.recording.state.getState().statistics.distanceM).toBeCloseTo(500, 0);
   });
 
@@ -69,9 +70,9 @@ describe('under way', () => {
     const { app, tripId, waypoints } = await launchUnderWay();
     await app.runtime.recording.pauseTrip();
     app.runtime.gps.acquire();
-    await driveNorth(app, 21, 30);
+    await driveBoat(app, { count: 10 });
     await waypoints.addWaypoint(tripId);
-    expect((await waypoints.loadWaypoints(tripId)).map(getNorthingM)).toEqual([300]);
+    expect((await waypoints.loadWaypoints(tripId)).map(getDistanceFromStartM)).toEqual([300]);
   });
 
   test('without a fix, no waypoint is added', async () => {
@@ -101,10 +102,10 @@ describe('after the trip', () => {
   test('a waypoint added at a time lies on the track at that time', async () => {
     const { app, tripId, waypoints } = await launchUnderWay();
     const lastFixTimeMs = app.services.clock.getTimeMs();
-    await app.runtime.recording.saveTrip('North');
+    await app.runtime.recording.saveTrip('East');
     await waypoints.addWaypointAtTime(tripId, lastFixTimeMs - 8000);
     const [waypoint] = await waypoints.loadWaypoints(tripId);
-    expect([getNorthingM(waypoint!), Math.round(waypoint!.distanceM)]).toEqual([120, 120]);
+    expect([getDistanceFromStartM(waypoint!), Math.round(waypoint!.distanceM)]).toEqual([120, 120]);
   });
 
   test('a trip without track points takes no waypoint', async () => {
