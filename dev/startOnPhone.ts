@@ -4,8 +4,9 @@ import { mountApp } from '../src/shell/mountApp';
 import { createRuntime } from '../src/store/createRuntime';
 import { startBoatSimulator } from './simulator/boatSimulator';
 import { scenarioSchema } from './simulator/scenario';
+import { createLocalShareApi } from './standIns/sharing/createLocalShareApi';
 
-/** For a development build: simulated GPS and motion, and everything else real. */
+/** For a development build: simulated GPS and motion, sharing on the local emulators, and everything else real. */
 export function startOnPhone(): void {
   const services = createDeviceServices();
   const scenario = scenarioSchema.parse({});
@@ -13,5 +14,8 @@ export function startOnPhone(): void {
     getScenario: () => scenario,
     lifecycle: services.lifecycle,
   });
-  mountApp(createRuntime({ ...services, clock, location, motionSensor }), deviceViews);
+  mountApp(
+    createRuntime({ ...services, clock, location, motionSensor, shareApi: createLocalShareApi() }),
+    deviceViews,
+  );
 }

@@ -4,6 +4,7 @@ import { createDateFormatter } from '../lib/time/dateFormatter';
 import type { Services } from '../services/services';
 import { createDatabase } from '../storage/database';
 import { createPendingOperations } from '../storage/pendingOperations';
+import { completePendingWipe } from '../storage/wipeStorage';
 import { createGpsModule } from './gps/createGpsModule';
 import { createHoleshotModule } from './holeshots/createHoleshotModule';
 import { createMotionModule } from './motion/createMotionModule';
@@ -39,6 +40,7 @@ export function createRuntime(services: Services): Runtime {
 
   async function hydrateStores(): Promise<void> {
     await database.open();
+    await completePendingWipe(database, services.files);
     await pendingOperations.settleAll();
     await services.files.remove(TEMPORARY_DIRECTORY).catch(logError);
     await Promise.all([settings, trips].map((store) => store.hydrate()));

@@ -93,6 +93,7 @@ export const settings = {
     confirmTitle: 'Delete all data?',
     confirmMessage:
       'Every trip, waypoint, note and holeshot on this phone goes, with your settings. A recording under way is stopped and deleted, and your share codes are stopped if there is a connection. This cannot be undone.\n\nFiles that you exported stay where they are.',
+    confirmAction: 'Delete everything',
     working: 'Deleting…',
     done: 'All data deleted.',
     doneWithLiveShare:
