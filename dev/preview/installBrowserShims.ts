@@ -1,9 +1,28 @@
 import { TextInput } from 'react-native';
 
+const MAX_CLICK_DISTANCE_PX = 10;
+
+/** A mouse drag ends in a click, so swiping a row would also open it. A finger's drag does not. */
+function suppressClickAfterDrag(): void {
+  let start = { x: 0, y: 0 };
+  window.addEventListener('pointerdown', ({ x, y }) => (start = { x, y }), true);
+  window.addEventListener(
+    'click',
+    (event) => {
+      const isFromPointer = event.detail > 0;
+      if (isFromPointer && Math.hypot(event.x - start.x, event.y - start.y) > MAX_CLICK_DISTANCE_PX)
+        event.stopPropagation();
+    },
+    true,
+  );
+}
+
 /** Fills the gaps of react-native-web that the app would otherwise meet. */
 export function installBrowserShims(): void {
   // BottomSheetTextInput calls this on blur.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+  suppressClickAfterDrag();
 
   const style = document.createElement('style');
   // A phone draws no focus ring in a field and no scroll bar, and a long press selects no text.

@@ -10,6 +10,8 @@ interface IconButtonProps {
   label: string;
   icon: IconName;
   onPress: () => void;
+  onLongPress?: () => void;
+  onPressOut?: () => void;
   variant?: 'framed' | 'plain';
   color?: ColorRole;
   isDisabled?: boolean;

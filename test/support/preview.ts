@@ -28,6 +28,8 @@ async function waitForLaunch(page: Page) {
 export async function openApp(page: Page, { params, ...options }: LaunchOptions = {}) {
   const entries = Object.entries({
     install: 'fresh',
+    // A still boat draws once; software WebGL takes most of a core while it rocks.
+    waves: 0,
     ...options,
     ...(params && { params: JSON.stringify(params) }),
   });

@@ -15,3 +15,7 @@ jest.mock(
 jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock'));
 jest.mock('@react-three/fiber', () => require('./fiberMock'));
 jest.mock('expo-font', () => ({ loadAsync: async () => {}, isLoaded: () => true }));
+// Metro resolves this subpath to the source, whose worklets Babel compiles; Jest would take the prebuilt file.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
