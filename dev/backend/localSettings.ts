@@ -14,7 +14,7 @@ export const LOCAL_STORE_CREDENTIALS = {
   secretAccessKey: 'local-secret-key',
 };
 
-export const LOCAL_BUCKET_URL = `http://127.0.0.1:${LOCAL_STORE_PORT}/wakereel`;
+const LOCAL_BUCKET_URL = `http://127.0.0.1:${LOCAL_STORE_PORT}/wakereel`;
 
 export const LOCAL_SECRETS = {
   PACKAGE_STORE_ACCESS_KEY_ID: LOCAL_STORE_CREDENTIALS.accessKeyId,

@@ -2,6 +2,7 @@ import { startLocalBackend } from '../backend/startLocalBackend';
 import { createCommandRunner } from './commandRunner';
 
 const METRO_PORT = process.env.METRO_PORT ?? '8081';
+const EXPO_ARGUMENTS = ['start', 'dev', '--dev-client', '--web', '--port', METRO_PORT];
 
 async function startDev(): Promise<void> {
   const backend = startLocalBackend();
@@ -22,14 +23,7 @@ async function startDev(): Promise<void> {
 
   console.log(`Wakereel preview: http://localhost:${METRO_PORT}`);
   try {
-    process.exitCode = await runCommand('expo', [
-      'start',
-      'dev',
-      '--dev-client',
-      '--web',
-      '--port',
-      METRO_PORT,
-    ]);
+    process.exitCode = await runCommand('expo', [...EXPO_ARGUMENTS, ...process.argv.slice(2)]);
   } finally {
     isStopping = true;
     await backend.stop();

@@ -6,4 +6,4 @@ export const DAY_MS = 24 * HOUR_MS;
  * How long after its creation a share can be completed. It far exceeds the life of the upload URL,
  * because a transfer that has started runs on, and iOS can finish one while the app sleeps.
  */
-export const COMPLETION_PERIOD_MS = DAY_MS;
+export const COMPLETION_PERIOD_MS = 24 * HOUR_MS;

@@ -17,7 +17,8 @@ export function ReceiveTripScreen({ navigation }: RouteProps<'ReceiveTrip'>): Re
     <ScreenLayout
       title={translate('sharing.receive.title')}
       onBack={navigation.goBack}
-      footer={<ReceiveActions model={model} />}
+      // A complete code is looked up at once, so typing needs no button, and the keyboard needs the room.
+      footer={model.reception.phase !== 'entering' && <ReceiveActions model={model} />}
       isFullWidth={useIsLandscape()}
     >
       <PanePair

@@ -39,7 +39,7 @@ const getFakeSettings = (): BucketSettings => ({
 async function createRealBucket(): Promise<BucketSettings> {
   const settings = {
     bucketUrl: `${REAL_STORE_ENDPOINT}/contract-${Date.now()}`,
-    region: 'us-east-1',
+    region: process.env.CONTRACT_STORE_REGION ?? 'us-east-1',
     accessKeyId: process.env.CONTRACT_STORE_ACCESS_KEY_ID ?? '',
     secretAccessKey: process.env.CONTRACT_STORE_SECRET_ACCESS_KEY ?? '',
   };

@@ -9,10 +9,12 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { CodeField } from './CodeField';
 import { describeShareError } from './describeShareError';
+import { useAnnouncement } from './useAnnouncement';
 import type { ReceiveTripModel } from './useReceiveTrip';
 
 function LookupError({ error }: { error: unknown }): ReactElement {
   const { title, message } = describeShareError(error);
+  useAnnouncement(title);
   return (
     <View role="alert">
       <AppText variant="bodyStrong" color="poor">

@@ -16,6 +16,8 @@ import { Notice } from '../../ui/Notice';
 import { useIsLandscape } from '../../ui/useIsLandscape';
 import { CodeTiles } from './CodeTiles';
 import { ShareLayout } from './ShareLayout';
+import { useAnnouncement } from './useAnnouncement';
+import { useIsShortWindow } from './useIsShortWindow';
 import { useLiveShareActions } from './useLiveShareActions';
 
 export function LiveShareView({ trip, share }: { trip: Trip; share: LiveShare }): ReactElement {
@@ -25,6 +27,9 @@ export function LiveShareView({ trip, share }: { trip: Trip; share: LiveShare })
   );
   const { status, waypoints } = useTripWaypoints(trip.id);
   const isLandscape = useIsLandscape();
+  const isShortWindow = useIsShortWindow();
+  const spokenCode = translate('sharing.spokenCode', { characters: [...share.code].join(' ') });
+  useAnnouncement(spokenCode);
   const isEdited = status === 'ready' && computeContentHash(trip.name, waypoints) !== share.contentHash;
   const sendButton = (
     <Button
@@ -66,17 +71,12 @@ export function LiveShareView({ trip, share }: { trip: Trip; share: LiveShare })
         </>
       }
     >
-      <Card style={[styles.card, !isLandscape && styles.uprightCard]}>
+      <Card style={[styles.card, isShortWindow && styles.compactCard]}>
         <Badge tone="good" icon="check" label={translate('sharing.share.ready')} />
-        <View
-          accessible
-          aria-label={translate('sharing.spokenCode', { characters: [...share.code].join(' ') })}
-          testID="share.code"
-          style={styles.code}
-        >
+        <View accessible aria-label={spokenCode} testID="share.code" style={styles.code}>
           <CodeTiles code={share.code} />
         </View>
-        <AppText color="mutedText" isCentered>
+        <AppText variant={isShortWindow ? 'caption' : 'body'} color="mutedText" isCentered>
           {`${translate('sharing.share.instructions')}\n${translate('sharing.share.expiry', expiry)}`}
         </AppText>
       </Card>
@@ -88,7 +88,7 @@ export function LiveShareView({ trip, share }: { trip: Trip; share: LiveShare })
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center' },
-  uprightCard: { paddingVertical: SPACE.xl, gap: SPACE.lg },
+  card: { alignItems: 'center', paddingVertical: SPACE.xl, gap: SPACE.lg },
+  compactCard: { paddingVertical: SPACE.md, gap: SPACE.md },
   code: { alignSelf: 'stretch' },
 });

@@ -6,7 +6,7 @@ import { ButtonRow } from '../../ui/ButtonRow';
 import type { ReceiveTripModel } from './useReceiveTrip';
 
 export function ReceiveActions({ model }: { model: ReceiveTripModel }): ReactElement {
-  const { reception, isOnline, canFind, findTrip, saveTrip, cancelSave } = model;
+  const { reception, isOnline, findTrip, saveTrip, cancelSave } = model;
   const cancelButton = <Button label={translate('common.cancel')} onPress={cancelSave} />;
   const saveProps = { variant: 'primary', isDisabled: !isOnline, onPress: saveTrip } as const;
 
@@ -22,7 +22,7 @@ export function ReceiveActions({ model }: { model: ReceiveTripModel }): ReactEle
           variant="primary"
           icon="magnify"
           isBusy={reception.phase === 'resolving'}
-          isDisabled={!canFind}
+          isDisabled={!isOnline}
           onPress={findTrip}
         />
       );

@@ -19,16 +19,17 @@ import { SectionHeading } from '../../ui/SectionHeading';
 import { describeTransferError } from './describeShareError';
 import { IconNote } from './IconNote';
 import { TransferProgress } from './TransferProgress';
+import { useAnnouncement } from './useAnnouncement';
 
 function CodeSteps(): ReactElement {
   return (
     <>
       <SectionHeading title={translate('sharing.receive.stepsHeading')} />
       <RowGroup>
-        <ControlRow icon="map-marker-path" title={translate('sharing.receive.steps.open')} />
-        <ControlRow icon="share-variant" title={translate('sharing.receive.steps.share')} />
+        <ControlRow icon="numeric-1-circle-outline" title={translate('sharing.receive.steps.open')} />
+        <ControlRow icon="numeric-2-circle-outline" title={translate('sharing.receive.steps.share')} />
         <ControlRow
-          icon="dialpad"
+          icon="numeric-3-circle-outline"
           title={translate('sharing.receive.steps.expiry', { dayCount: SHARE_LIFETIME_DAYS })}
         />
       </RowGroup>
@@ -39,6 +40,7 @@ function CodeSteps(): ReactElement {
 function TripPreview({ preview }: { preview: SharePreview }): ReactElement {
   const { formatDate } = useRuntime();
   const { name, startedAt, utcOffsetMinutes, sizeBytes } = preview;
+  useAnnouncement(`${translate('sharing.receive.found')}: ${name}`);
   return (
     <>
       <AppText variant="heading" role="heading">

@@ -14,11 +14,12 @@ import { RowGroup } from '../../ui/RowGroup';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { LoadingPanel } from '../../ui/StatusPanel';
 import { useAsyncValue } from '../../ui/useAsyncValue';
-import { useIsLandscape } from '../../ui/useIsLandscape';
 import { describeShareReason } from './describeShareError';
+import { NoteStrip } from './NoteStrip';
 import { OfflineNotice } from './OfflineNotice';
 import { ShareLayout } from './ShareLayout';
 import { useIsOnline } from './useIsOnline';
+import { useIsShortWindow } from './useIsShortWindow';
 
 const NOTE_KINDS: MediaNote['kind'][] = ['photo', 'video', 'audio', 'text'];
 
@@ -28,8 +29,7 @@ interface TripContents {
 }
 
 /** "3 photos, 1 video" */
-function describeNotes(waypoints: readonly WaypointEntry[]): string {
-  const notes = waypoints.flatMap((waypoint) => waypoint.notes);
+function describeNotes(notes: readonly MediaNote[]): string {
   if (notes.length === 0) return translate('sharing.share.noNotes');
   return NOTE_KINDS.flatMap((kind) => {
     const count = notes.filter((note) => note.kind === kind).length;
@@ -38,6 +38,8 @@ function describeNotes(waypoints: readonly WaypointEntry[]): string {
 }
 
 function ContentRows({ waypoints, sizeBytes }: TripContents): ReactElement {
+  const isShortWindow = useIsShortWindow();
+  const notes = waypoints.flatMap((waypoint) => waypoint.notes);
   return (
     <RowGroup>
       <ControlRow
@@ -46,11 +48,14 @@ function ContentRows({ waypoints, sizeBytes }: TripContents): ReactElement {
         hint={translate('sharing.share.routeHint')}
       />
       {waypoints.length > 0 ? (
-        <ControlRow
-          icon="map-marker-outline"
-          title={translate('sharing.share.waypointCount', { count: waypoints.length })}
-          hint={describeNotes(waypoints)}
-        />
+        <>
+          <ControlRow
+            icon="map-marker-outline"
+            title={translate('sharing.share.waypointCount', { count: waypoints.length })}
+            hint={describeNotes(notes)}
+          />
+          {notes.length > 0 && !isShortWindow && <NoteStrip notes={notes} />}
+        </>
       ) : (
         <ControlRow icon="map-marker-off-outline" title={translate('sharing.share.noWaypoints')} />
       )}
@@ -67,7 +72,7 @@ function ContentRows({ waypoints, sizeBytes }: TripContents): ReactElement {
 export function ShareOffer({ trip }: { trip: Trip }): ReactElement {
   const { packages, sharing, waypoints } = useRuntime();
   const isOnline = useIsOnline();
-  const isLandscape = useIsLandscape();
+  const isShortWindow = useIsShortWindow();
   const contents = useAsyncValue<TripContents>(
     useCallback(
       async () => ({
@@ -99,7 +104,7 @@ export function ShareOffer({ trip }: { trip: Trip }): ReactElement {
         />
       }
     >
-      {!isLandscape && <SectionHeading title={translate('sharing.share.contents')} />}
+      {!isShortWindow && <SectionHeading title={translate('sharing.share.contents')} />}
       {contents.status === 'loading' && <LoadingPanel />}
       {contents.status === 'ready' && <ContentRows {...contents.value} />}
       {contents.status === 'failed' && (

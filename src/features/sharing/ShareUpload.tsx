@@ -17,8 +17,11 @@ import { CodeTiles } from './CodeTiles';
 import { describeTransferError } from './describeShareError';
 import { ShareLayout } from './ShareLayout';
 import { TransferProgress } from './TransferProgress';
+import { useAnnouncement } from './useAnnouncement';
+import { useIsShortWindow } from './useIsShortWindow';
 
 function ProgressCard({ progress }: { progress: UploadProgress }): ReactElement {
+  const isShortWindow = useIsShortWindow();
   return (
     <Card>
       <TransferProgress
@@ -26,7 +29,7 @@ function ProgressCard({ progress }: { progress: UploadProgress }): ReactElement 
         fraction={progress.fraction}
         sizeBytes={progress.phase === 'uploading' ? progress.sizeBytes : undefined}
       />
-      <CodeTiles code="" />
+      {!isShortWindow && <CodeTiles code="" />}
       <AppText variant="caption" color="mutedText" isCentered>
         {translate('sharing.share.progressHint')}
       </AppText>
@@ -37,6 +40,7 @@ function ProgressCard({ progress }: { progress: UploadProgress }): ReactElement 
 function FailureCard({ error }: { error: unknown }): ReactElement {
   const { title, message } = describeTransferError(error, 'share');
   const icon = hasShareErrorReason(error, 'offline') ? 'wifi-off' : 'cloud-alert-outline';
+  useAnnouncement(title);
   return (
     <Card role="alert" style={styles.failureCard}>
       <Badge tone="poor" icon={icon} label={translate('sharing.share.failed')} />

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { useRuntime } from '../../hooks/useRuntime';
 import { translate } from '../../i18n/translate';
-import { normalizeCodeInput, SHARE_CODE_LENGTH } from '../../lib/share/shareCode';
+import { applyCodeEdit, normalizeCodeInput, SHARE_CODE_LENGTH } from '../../lib/share/shareCode';
 import type { Reception } from '../../store/sharing/shareReceiver';
 import { useToast } from '../../ui/ToastHost';
 import { useFailureToast } from '../../ui/useFailureToast';
@@ -15,7 +15,6 @@ export interface ReceiveTripModel {
   code: string;
   reception: Reception;
   isOnline: boolean;
-  canFind: boolean;
   /** Looks the code up as soon as it is complete. */
   changeCode(text: string): void;
   pasteCode(): void;
@@ -34,7 +33,6 @@ export function useReceiveTrip(): ReceiveTripModel {
   const isOnline = useIsOnline();
   const reception = useStore(receiver.state);
   const [code, setCode] = useState('');
-  const isComplete = code.length === SHARE_CODE_LENGTH;
 
   // Leaving the screen cancels a download.
   useEffect(() => () => void receiver.reset(), [receiver]);
@@ -44,8 +42,7 @@ export function useReceiveTrip(): ReceiveTripModel {
     void receiver.findTrip(completeCode);
   }
 
-  function changeCode(text: string): void {
-    const nextCode = normalizeCodeInput(text);
+  function updateCode(nextCode: string): void {
     if (nextCode === code) return;
     setCode(nextCode);
     if (nextCode.length === SHARE_CODE_LENGTH) lookUpCode(nextCode);
@@ -53,8 +50,8 @@ export function useReceiveTrip(): ReceiveTripModel {
   }
 
   async function pasteCode(): Promise<void> {
-    const text = await services.readClipboardText();
-    if (normalizeCodeInput(text) !== '') changeCode(text);
+    const pastedCode = normalizeCodeInput(await services.readClipboardText());
+    if (pastedCode !== '') updateCode(pastedCode);
     else showToast({ kind: 'info', message: translate('sharing.receive.nothingToPaste') });
   }
 
@@ -74,11 +71,10 @@ export function useReceiveTrip(): ReceiveTripModel {
     code,
     reception,
     isOnline,
-    canFind: isComplete && isOnline,
-    changeCode,
+    changeCode: (text) => updateCode(applyCodeEdit(code, text)),
     pasteCode: () => void pasteCode().catch(showPasteFailure),
     findTrip() {
-      if (isComplete) lookUpCode(code);
+      if (code.length === SHARE_CODE_LENGTH) lookUpCode(code);
     },
     saveTrip: () => void saveTrip(),
     cancelSave: receiver.cancelSave,

@@ -19,3 +19,11 @@ export function normalizeCodeInput(text: string): string {
   if (characters.length <= SHARE_CODE_LENGTH) return characters;
   return text.match(CODE_IN_MESSAGE)?.at(-1) ?? characters.slice(0, SHARE_CODE_LENGTH);
 }
+
+/** Returns the code after a field that held `previousCode` changed to `text`. A whole code pasted at its end replaces it. */
+export function applyCodeEdit(previousCode: string, text: string): string {
+  const appendedCode = text.startsWith(previousCode)
+    ? normalizeCodeInput(text.slice(previousCode.length))
+    : '';
+  return appendedCode.length === SHARE_CODE_LENGTH ? appendedCode : normalizeCodeInput(text);
+}

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { normalizeCodeInput, SHARE_CODE_ALPHABET } from '../../../src/lib/share/shareCode';
+import { applyCodeEdit, normalizeCodeInput, SHARE_CODE_ALPHABET } from '../../../src/lib/share/shareCode';
 
 const SEED = 20270109;
 const codeArbitrary = fc.array(fc.constantFrom(...SHARE_CODE_ALPHABET), { minLength: 6, maxLength: 6 });
@@ -17,6 +17,16 @@ test.each([
   ['I shared my trip “ANTHEM” with you. Enter this code by Sat, 16 Jan: K7MW4R', 'K7MW4R'],
 ])('%j is read as %j', (text, expectedCode) => {
   expect(normalizeCodeInput(text)).toBe(expectedCode);
+});
+
+test.each([
+  ['a typed character is added', 'K7', 'K7m', 'K7M'],
+  ['a seventh character is ignored', 'K7MW4R', 'K7MW4Rx', 'K7MW4R'],
+  ['a deletion shortens it', 'K7MW4R', 'K7MW4', 'K7MW4'],
+  ['a pasted half completes it', 'K7M', 'K7Mw4r', 'K7MW4R'],
+  ['a whole pasted code replaces it', 'K7MW4R', 'K7MW4Rh3x-d9t', 'H3XD9T'],
+])('in a field that holds a code, %s', (_description, previousCode, text, expectedCode) => {
+  expect(applyCodeEdit(previousCode, text)).toBe(expectedCode);
 });
 
 test('a code survives any case and any separators', () => {
