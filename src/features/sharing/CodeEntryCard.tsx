@@ -7,9 +7,9 @@ import { SPACE } from '../../theme/metrics';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { CodeField } from './CodeField';
 import { describeShareError } from './describeShareError';
-import { useAnnouncement } from './useAnnouncement';
 import type { ReceiveTripModel } from './useReceiveTrip';
 
 function LookupError({ error }: { error: unknown }): ReactElement {

@@ -13,10 +13,10 @@ import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useIsLandscape } from '../../ui/useIsLandscape';
 import { CodeTiles } from './CodeTiles';
 import { ShareLayout } from './ShareLayout';
-import { useAnnouncement } from './useAnnouncement';
 import { useIsShortWindow } from './useIsShortWindow';
 import { useLiveShareActions } from './useLiveShareActions';
 

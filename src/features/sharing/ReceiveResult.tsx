@@ -16,10 +16,10 @@ import { ControlRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { RowGroup } from '../../ui/RowGroup';
 import { SectionHeading } from '../../ui/SectionHeading';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { describeTransferError } from './describeShareError';
 import { IconNote } from './IconNote';
 import { TransferProgress } from './TransferProgress';
-import { useAnnouncement } from './useAnnouncement';
 
 function CodeSteps(): ReactElement {
   return (

@@ -13,11 +13,11 @@ import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { CodeTiles } from './CodeTiles';
 import { describeTransferError } from './describeShareError';
 import { ShareLayout } from './ShareLayout';
 import { TransferProgress } from './TransferProgress';
-import { useAnnouncement } from './useAnnouncement';
 import { useIsShortWindow } from './useIsShortWindow';
 
 function ProgressCard({ progress }: { progress: UploadProgress }): ReactElement {
