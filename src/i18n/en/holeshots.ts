@@ -55,6 +55,7 @@ export const holeshots = {
     },
     missed: { timeout: 'Top speed in 30 seconds', manual: 'Top speed before Stop' },
     first: 'First run to this target',
+    only: 'Only run to this target',
     newBest: 'New best by %{gap}',
     best: 'Your best by %{gap}',
     equal: 'Equals your best',
@@ -113,6 +114,7 @@ export const holeshots = {
     fastest: 'Fastest',
     gap: '+%{gap}',
     mixedTargets: 'These runs had different targets, so they are compared at the lowest, %{speed}.',
-    closeFinish: 'A tenth or two is within the error of the timing. Repeat close runs before you decide.',
+    closeFinish:
+      'Too close to call: the timing can be off by a tenth or two. Repeat these runs before you decide.',
   },
 };

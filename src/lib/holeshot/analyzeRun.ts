@@ -95,10 +95,9 @@ function findRunEnd(
 ): Pick<RunRecording, 'endS' | 'endReason'> {
   const timeoutS = launchS + MAX_RUN_DURATION_S;
   if (targetS !== null && targetS <= timeoutS) return { endS: targetS, endReason: 'target' };
-  const lastEstimateS = speed.timesS.at(-1) ?? launchS;
-  return endReason === 'manual'
-    ? { endS: Math.min(endS, lastEstimateS, timeoutS), endReason }
-    : { endS: Math.min(lastEstimateS, timeoutS), endReason: 'timeout' };
+  const lastS = Math.min(speed.timesS.at(-1) ?? launchS, timeoutS);
+  const isStopped = endReason === 'manual' && endS < timeoutS;
+  return isStopped ? { endS: Math.min(endS, lastS), endReason } : { endS: lastS, endReason: 'timeout' };
 }
 
 /** Returns null when the recording holds too little of a run to measure. */

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { translate } from '../../../i18n/translate';
 import { Button } from '../../../ui/Button';
 import { ButtonRow } from '../../../ui/ButtonRow';
-import { useControlSize } from '../../gauges/gaugeSizes';
+import { useIsNarrow } from '../../trips/useIsNarrow';
 import { StartHoleshotButton } from '../StartHoleshotButton';
 import { useSavedRecords } from '../useHoleshots';
 import type { CompareSelection } from './useCompareSelection';
@@ -12,7 +12,7 @@ import type { CompareSelection } from './useCompareSelection';
 export function ListActions({ selection }: { selection: CompareSelection }): ReactElement {
   const { selectedIds, startSelection, endSelection } = selection;
   const navigation = useNavigation();
-  const size = useControlSize();
+  const size = useIsNarrow() ? 'compact' : 'regular';
   const canCompare = useSavedRecords().length > 1;
 
   if (!selectedIds) {

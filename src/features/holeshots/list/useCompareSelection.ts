@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { BackHandler } from 'react-native';
 
 import { MAX_COMPARED_RUN_COUNT } from '../../../lib/holeshot/comparison';
@@ -15,14 +15,17 @@ export interface CompareSelection {
 
 export function useCompareSelection(): CompareSelection {
   const holeshots = useSavedHoleshots();
-  const [chosenIds, setChosenIds] = useState<string[] | null>(null);
-  const isSelecting = chosenIds !== null && holeshots.length > 1;
+  const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
+  const isSelecting = selectedIds !== null;
+
+  // Saving, importing or deleting a run ends compare mode.
+  useEffect(() => setSelectedIds(null), [holeshots.length]);
 
   useFocusEffect(
     useCallback(() => {
       if (!isSelecting) return;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setChosenIds(null);
+        setSelectedIds(null);
         return true;
       });
       return () => subscription.remove();
@@ -30,16 +33,14 @@ export function useCompareSelection(): CompareSelection {
   );
 
   return {
-    selectedIds: isSelecting
-      ? chosenIds.filter((id) => holeshots.some((holeshot) => holeshot.id === id))
-      : null,
+    selectedIds,
     // When every run fits, they all start selected.
     startSelection: () =>
-      setChosenIds(holeshots.length <= MAX_COMPARED_RUN_COUNT ? holeshots.map(({ id }) => id) : []),
-    endSelection: () => setChosenIds(null),
+      setSelectedIds(holeshots.length <= MAX_COMPARED_RUN_COUNT ? holeshots.map(({ id }) => id) : []),
+    endSelection: () => setSelectedIds(null),
     toggleRun: useCallback(
       (holeshotId) =>
-        setChosenIds(
+        setSelectedIds(
           (ids) =>
             ids && (ids.includes(holeshotId) ? ids.filter((id) => id !== holeshotId) : [...ids, holeshotId]),
         ),

@@ -1,9 +1,25 @@
 import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useRuntime } from '../../../hooks/useRuntime';
 import { translate } from '../../../i18n/translate';
 import type { RunState } from '../../../store/holeshots/runState';
+import { CONTROL_HEIGHT, SPACE } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/theme';
+import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
+
+function AnalysisProgress(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View accessible aria-busy style={styles.progress}>
+      <ActivityIndicator color={colors.primary} />
+      <AppText variant="section" maxFontSizeMultiplier={1.3}>
+        {translate('holeshots.run.analyzing')}
+      </AppText>
+    </View>
+  );
+}
 
 export function RunAction({ phase, onArm }: { phase: RunState['phase']; onArm: () => void }): ReactElement {
   const { startRun, stopRun } = useRuntime().holeshots;
@@ -21,11 +37,7 @@ export function RunAction({ phase, onArm }: { phase: RunState['phase']; onArm: (
       />
     );
   }
-  if (phase === 'finishing' || phase === 'finished') {
-    return (
-      <Button key="wait" label={translate('holeshots.run.analyzing')} size="large" isBusy onPress={stopRun} />
-    );
-  }
+  if (phase === 'finishing' || phase === 'finished') return <AnalysisProgress />;
   if (phase === 'abandoned') {
     return (
       <Button
@@ -50,3 +62,13 @@ export function RunAction({ phase, onArm }: { phase: RunState['phase']; onArm: (
     />
   );
 }
+
+const styles = StyleSheet.create({
+  progress: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    minHeight: CONTROL_HEIGHT.mainAction,
+  },
+});
