@@ -34,7 +34,7 @@ export function buildBaseStyle(colors: Palette, coastlineUri: string | null): St
         source: COASTLINE_SOURCE_ID,
         'source-layer': name,
         layout: ROUND_LINE_LAYOUT,
-        paint: { 'line-color': colors.mapShoreline, 'line-width': 2 },
+        paint: { 'line-color': colors.mapShoreline, 'line-width': 2.5 },
       })),
       ...WATER_LAYER_NAMES.map((name) => ({
         id: `${name}-fill`,

@@ -1,4 +1,4 @@
-import { scaleUtc } from 'd3-scale';
+import { range } from 'd3-array';
 
 import type { Trip } from '../../lib/model/trip';
 import { splitSegments, type RoutePoint } from '../../lib/overview/routePoint';
@@ -10,6 +10,8 @@ import type { XAxis } from '../../ui/charts/ChartPlot';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
+/** A longer step is a whole number of days. */
+const TICK_STEPS_MS = [1, 2, 5, 10, 15, 20, 30, 60, 120, 180, 360, 720].map((minutes) => minutes * MINUTE_MS);
 
 /** One line per segment, over epoch time. A GPS spike is cut at `maxSpeedMps`, which excludes spikes. */
 export function buildSpeedSeries(
@@ -32,15 +34,10 @@ export function createTimeAxis(utcOffsetMinutes: Trip['utcOffsetMinutes'], forma
   return {
     formatTick: (timeMs) =>
       formatDate(timeMs, utcOffsetMinutes, (timeMs + offsetMs) % DAY_MS === 0 ? 'dayMonth' : 'time'),
-    selectTicks(startMs, endMs, maxCount) {
-      const localScale = scaleUtc().domain([startMs + offsetMs, endMs + offsetMs]);
-      // The count passed to ticks() is a hint, which the result can exceed.
-      for (let count = maxCount; count > 0; count--) {
-        const ticks = localScale.ticks(count).map((date) => date.getTime() - offsetMs);
-        const minuteTicks = ticks.filter((timeMs) => timeMs % MINUTE_MS === 0);
-        if (minuteTicks.length > 0 && minuteTicks.length < maxCount) return minuteTicks;
-      }
-      return [startMs];
+    selectTicks(startMs, endMs, minStepMs) {
+      const stepMs = TICK_STEPS_MS.find((step) => step >= minStepMs) ?? Math.ceil(minStepMs / DAY_MS) * DAY_MS;
+      const firstTickMs = Math.ceil((startMs + offsetMs) / stepMs) * stepMs - offsetMs;
+      return firstTickMs <= endMs ? range(firstTickMs, endMs + 1, stepMs) : [startMs];
     },
   };
 }

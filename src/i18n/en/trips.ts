@@ -65,7 +65,7 @@ export const trips = {
     edit: 'Edit Waypoints',
     failed: 'The waypoints could not be loaded',
     empty: {
-      own: 'No waypoints yet. Use Edit Waypoints to mark a moment and add photos or notes to it.',
+      own: 'None yet. Use Edit Waypoints to mark a moment and add photos or notes.',
       received: 'This trip has no waypoints.',
     },
   },

@@ -1,4 +1,3 @@
-import { area, line } from 'd3-shape';
 import { Fragment, memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
@@ -6,24 +5,25 @@ import Svg, { Line, Path } from 'react-native-svg';
 import { useTheme } from '../../theme/theme';
 import { AppText } from '../AppText';
 import {
+  buildAreaPath,
+  buildLinePath,
   DASH_PATTERNS,
   PLOT_MARGIN,
   Y_TICK_COUNT,
-  type ChartPoint,
   type ChartScales,
   type ChartSeries,
 } from './chartGeometry';
 
 const LINE_WIDTH = 2.5;
 const FILL_OPACITY = 0.14;
-const X_LABEL_WIDTH = 76;
+const X_LABEL_WIDTH = 62;
 const LABEL_HEIGHT = 20;
 const LABEL_GAP = 6;
 
 export interface XAxis {
   formatTick(x: number): string;
-  /** Returns at most `maxCount` ticks. The default is round numbers. */
-  selectTicks?(minX: number, maxX: number, maxCount: number): number[];
+  /** Returns ticks that are at least `minStep` apart. The default is round numbers. */
+  selectTicks?(minX: number, maxX: number, minStep: number): number[];
 }
 
 interface ChartPlotProps extends ChartScales {
@@ -37,14 +37,10 @@ interface ChartPlotProps extends ChartScales {
 export const ChartPlot = memo(function ChartPlot(props: ChartPlotProps): ReactElement {
   const { series, xAxis, xScale, yScale, width, height } = props;
   const { colors } = useTheme();
-  const getX = ({ x }: ChartPoint): number => xScale(x);
-  const getY = ({ y }: ChartPoint): number => yScale(y);
-  const buildLinePath = line(getX, getY).digits(1);
-  const buildAreaPath = area(getX, yScale(0), getY).digits(1);
 
   const [minX = 0, maxX = 0] = xScale.domain();
-  const maxXTickCount = Math.max(2, Math.floor((width - PLOT_MARGIN.left) / X_LABEL_WIDTH) + 1);
-  const xTicks = xAxis.selectTicks?.(minX, maxX, maxXTickCount) ?? xScale.ticks(maxXTickCount - 1);
+  const labelCount = (width - PLOT_MARGIN.left - PLOT_MARGIN.right) / X_LABEL_WIDTH;
+  const xTicks = xAxis.selectTicks?.(minX, maxX, (maxX - minX) / labelCount) ?? xScale.ticks(Math.floor(labelCount));
   const yTicks = yScale.ticks(Y_TICK_COUNT);
   const formatYTick = yScale.tickFormat(Y_TICK_COUNT, '~f');
 
@@ -65,13 +61,13 @@ export const ChartPlot = memo(function ChartPlot(props: ChartPlotProps): ReactEl
           <Fragment key={index}>
             {isFilled && (
               <Path
-                d={lines.map((points) => buildAreaPath(points)).join('')}
+                d={buildAreaPath(lines, props)}
                 fill={colors[color]}
                 fillOpacity={FILL_OPACITY}
               />
             )}
             <Path
-              d={lines.map((points) => buildLinePath(points)).join('')}
+              d={buildLinePath(lines, props)}
               fill="none"
               stroke={colors[color]}
               strokeWidth={LINE_WIDTH}

@@ -1,5 +1,6 @@
 import { bisector, extent, least, max, min } from 'd3-array';
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
+import { area, line } from 'd3-shape';
 
 import type { ColorRole } from '../../theme/palettes';
 
@@ -56,14 +57,24 @@ export function createChartScales(
   };
 }
 
+export function buildLinePath(lines: ChartSeries['lines'], { xScale, yScale }: ChartScales): string {
+  const buildPath = line<ChartPoint>(({ x }) => xScale(x), ({ y }) => yScale(y)).digits(1);
+  return lines.map((points) => buildPath(points)).join('');
+}
+
+export function buildAreaPath(lines: ChartSeries['lines'], { xScale, yScale }: ChartScales): string {
+  const buildPath = area<ChartPoint>(({ x }) => xScale(x), yScale(0), ({ y }) => yScale(y)).digits(1);
+  return lines.map((points) => buildPath(points)).join('');
+}
+
 const xBisector = bisector((point: ChartPoint) => point.x);
 
 /** Returns the y of `series` at `x`, or null where none of its lines covers `x`. */
 export function interpolateSeries({ lines }: ChartSeries, x: number): number | null {
-  for (const line of lines) {
-    const endIndex = xBisector.left(line, x);
-    const start = line[endIndex - 1];
-    const end = line[endIndex];
+  for (const points of lines) {
+    const endIndex = xBisector.left(points, x);
+    const start = points[endIndex - 1];
+    const end = points[endIndex];
     if (end?.x === x) return end.y;
     if (start && end) return start.y + ((end.y - start.y) * (x - start.x)) / (end.x - start.x);
   }
