@@ -1,0 +1,104 @@
+import { max, min, pairs } from 'd3-array';
+import fc from 'fast-check';
+
+import { computeDistanceM } from '../../src/lib/geo/coordinates';
+import { splitSegments } from '../../src/lib/overview/routePoint';
+import { simplifyRoute } from '../../src/lib/overview/simplifyRoute';
+import { createRouteBuilder, selectChartPoints } from '../../src/lib/overview/tripOverview';
+import { buildRoute } from '../support/routes';
+
+const PROPERTY_OPTIONS = { seed: 20270109, numRuns: 150 };
+
+const routeArbitrary = fc
+  .array(
+    fc.record({
+      lat: fc.double({ min: -80, max: 80, noNaN: true }),
+      lon: fc.double({ min: -180, max: 180, noNaN: true }),
+      speedMps: fc.integer({ min: 0, max: 4000 }).map((value) => value / 100),
+      isSegmentStart: fc.integer({ min: 0, max: 9 }).map((value) => value === 0),
+    }),
+    { minLength: 1, maxLength: 400, size: 'max' },
+  )
+  .map((steps) => {
+    let segmentIndex = 0;
+    return buildRoute(steps.length, (index) => {
+      const { isSegmentStart, ...fields } = steps[index]!;
+      return { ...fields, segmentIndex: isSegmentStart ? ++segmentIndex : segmentIndex };
+    });
+  });
+const budgetArbitrary = fc.integer({ min: 10, max: 200 });
+
+test('the result never exceeds maxPointCount', () => {
+  fc.assert(
+    fc.property(routeArbitrary, budgetArbitrary, (points, maxPointCount) => {
+      expect(simplifyRoute(points, maxPointCount).length).toBeLessThanOrEqual(maxPointCount);
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+test('the result keeps the peak speed', () => {
+  fc.assert(
+    fc.property(routeArbitrary, budgetArbitrary, (points, maxPointCount) => {
+      const route = simplifyRoute(points, maxPointCount);
+      expect(max(route, (point) => point.speedMps)).toBe(max(points, (point) => point.speedMps));
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+test('the result is a subsequence of the input', () => {
+  fc.assert(
+    fc.property(routeArbitrary, budgetArbitrary, (points, maxPointCount) => {
+      const route = simplifyRoute(points, maxPointCount);
+      expect(route).toEqual(points.filter((point) => route.includes(point)));
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+test('an empty route stays empty', () => {
+  expect(simplifyRoute([], 100)).toEqual([]);
+});
+
+test('both ends of each segment are kept on a straight line', () => {
+  const points = buildRoute(2000, (index) => ({ segmentIndex: index < 777 ? 0 : 1 }));
+  const ends = splitSegments(simplifyRoute(points, 50)).flatMap((segment) => [segment[0], segment.at(-1)]);
+  expect(ends).toEqual([points[0], points[776], points[777], points[1999]]);
+});
+
+test('a corner taken at constant speed is kept', () => {
+  const points = buildRoute(1000, (index) => ({ lon: 151 + Math.abs(index - 333) / 1e4 }));
+  expect(simplifyRoute(points, 20)).toContain(points[333]);
+});
+
+test('a straight line across 180° spends no points on the crossing', () => {
+  const buildLine = (startLon: number) =>
+    buildRoute(1000, (index) => ({ lat: 0, lon: ((startLon + index / 1e4 + 180) % 360) - 180 }));
+  expect(simplifyRoute(buildLine(179.9567), 50)).toHaveLength(simplifyRoute(buildLine(10), 50).length);
+});
+
+describe('a nine-hour track of circles with a radius of 2 km', () => {
+  const points = buildRoute(32_400, (index) => ({
+    lat: 0.018 * Math.sin(index / 200),
+    lon: 0.018 * Math.cos(index / 200),
+    speedMps: { 20_001: 23.4, 9002: 0.5 }[index] ?? 10 + Math.sin(index),
+  }));
+  const builder = createRouteBuilder();
+  for (let index = 0; index < points.length; index += 4000) builder.addPoints(points.slice(index, index + 4000));
+  const route = builder.buildRoute();
+
+  test('has at most 2,500 points', () => {
+    expect(route.length).toBeLessThanOrEqual(2500);
+  });
+
+  test('keeps its length within 0.1%', () => {
+    const measureLengthM = (line: typeof route) => pairs(line, computeDistanceM).reduce((a, b) => a + b);
+    expect(measureLengthM(route) / measureLengthM(points)).toBeGreaterThan(0.999);
+  });
+
+  test('charts a peak and a stop that last one second', () => {
+    const speeds = selectChartPoints(route).map(({ speedMps }) => speedMps);
+    expect([min(speeds), max(speeds)]).toEqual([0.5, 23.4]);
+  });
+});
