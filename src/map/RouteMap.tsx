@@ -1,4 +1,4 @@
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { translate } from '../i18n/translate';
@@ -16,19 +16,14 @@ import { computeMetersPerDp, type Insets } from './camera';
 import { selectGridExtent } from './grid';
 import { buildBaseStyle } from './mapStyle';
 import type { MapMarker } from './mapSurfaceProps';
-import { BOAT_SIZE, BoatSymbol, PinSymbol } from './MapSymbols';
+import { BOAT_SIZE, BoatSymbol } from './MapSymbols';
 import { ScaleBar } from './ScaleBar';
 import { useMapCamera } from './useMapCamera';
 import { useMapOverlays } from './useMapOverlays';
+import { usePinMarkers, type MapPin } from './usePinMarkers';
 
 const NO_POINTS: readonly RoutePoint[] = [];
 const NO_PINS: readonly MapPin[] = [];
-
-export interface MapPin extends Coordinates {
-  id: string;
-  number: number;
-  label: string;
-}
 
 interface RouteMapProps {
   mapAssets: MapAssets;
@@ -83,21 +78,11 @@ export function RouteMap(props: RouteMapProps): ReactElement {
     insets: isFollowing ? insets : addInsets(insets, props.fitPadding),
   });
   const gridExtent = selectGridExtent(viewport, size);
-  const overlays = useMapOverlays({ gridExtent, route, tail, maxSpeedMps, cursor });
-
-  const pinMarkers = useMemo(
-    () =>
-      pins.map(({ id, number, label, lat, lon }): MapMarker => ({
-        id,
-        label,
-        position: { lat, lon },
-        anchor: 'bottom',
-        isSelected: id === selectedPinId,
-        onPress: () => onPinPress?.(id),
-        content: <PinSymbol number={number} isSelected={id === selectedPinId} />,
-      })),
-    [pins, selectedPinId, onPinPress],
+  const { markers: pinMarkers, crowdedPins } = usePinMarkers(
+    { pins, selectedPinId, onPinPress },
+    viewport.zoom,
   );
+  const overlays = useMapOverlays({ gridExtent, route, tail, maxSpeedMps, crowdedPins, cursor });
   const boatMarker: MapMarker | null = boat && {
     id: 'boat',
     label: translate('trips.map.boat'),

@@ -94,16 +94,25 @@ export function buildRouteLayers(source: string, theme: Theme, maxSpeedMps: numb
   ];
 }
 
-export function buildDotLayers(source: string, fillColor: string, colors: Palette): OverlayLayer[] {
+const DOT_STYLES = {
+  start: { color: 'good', radius: 7, strokeWidth: 2.5 },
+  cursor: { color: 'text', radius: 7, strokeWidth: 2.5 },
+  crowdedPins: { color: 'waypoint', radius: 3.5, strokeWidth: 1 },
+} as const;
+
+export type DotKind = keyof typeof DOT_STYLES;
+
+export function buildDotLayers(source: DotKind, colors: Palette): OverlayLayer[] {
+  const { color, radius, strokeWidth } = DOT_STYLES[source];
   return [
     {
       id: `${source}-dot`,
       type: 'circle',
       source,
       paint: {
-        'circle-radius': 7,
-        'circle-color': fillColor,
-        'circle-stroke-width': 2.5,
+        'circle-radius': radius,
+        'circle-color': colors[color],
+        'circle-stroke-width': strokeWidth,
         'circle-stroke-color': colors.onFill,
       },
     },

@@ -34,6 +34,7 @@ export interface MapMarker {
   position: Coordinates;
   anchor: 'center' | 'bottom';
   label: string;
+  /** A selected marker is drawn above the others. */
   isSelected?: boolean;
   onPress?: () => void;
   content: ReactElement;

@@ -32,10 +32,10 @@ export function buildRouteFeatures(
   };
 }
 
-export function buildDotFeatures(position: Coordinates | null): FeatureCollection<Point> {
+export function buildDotFeatures(positions: readonly Coordinates[]): FeatureCollection<Point> {
   return {
     type: 'FeatureCollection',
-    features: (position ? [position] : []).map(({ lat, lon }) => ({
+    features: positions.map(({ lat, lon }) => ({
       type: 'Feature',
       properties: {},
       geometry: { type: 'Point', coordinates: [lon, lat] },

@@ -5,7 +5,7 @@ import type { Coordinates } from '../lib/geo/coordinates';
 import type { RoutePoint } from '../lib/overview/routePoint';
 import { useTheme } from '../theme/theme';
 import { buildGridFeatures, type GridExtent } from './grid';
-import { buildDotLayers, buildGridLayers, buildRouteLayers } from './mapStyle';
+import { buildDotLayers, buildGridLayers, buildRouteLayers, type DotKind } from './mapStyle';
 import type { MapOverlay } from './mapSurfaceProps';
 import { buildDotFeatures, buildRouteFeatures, getRampSpeedMps, selectSpeedStepMps } from './routeFeatures';
 
@@ -14,6 +14,7 @@ interface OverlayContent {
   route: readonly RoutePoint[];
   tail: readonly RoutePoint[];
   maxSpeedMps: number;
+  crowdedPins: readonly Coordinates[];
   cursor: Coordinates | null;
 }
 
@@ -42,28 +43,24 @@ function useRouteOverlay(id: string, points: readonly RoutePoint[], maxSpeedMps:
   );
 }
 
-function useDotOverlay(id: string, position: Coordinates | null, color: 'good' | 'text'): MapOverlay {
+function useDotOverlay(id: DotKind, positions: readonly Coordinates[]): MapOverlay {
   const { colors } = useTheme();
-  const stablePosition = useStableValue(position);
+  const stablePositions = useStableValue(positions);
   return useMemo(
-    () => ({ id, data: buildDotFeatures(stablePosition), layers: buildDotLayers(id, colors[color], colors) }),
-    [id, stablePosition, colors, color],
+    () => ({ id, data: buildDotFeatures(stablePositions), layers: buildDotLayers(id, colors) }),
+    [id, stablePositions, colors],
   );
 }
 
 /** Each overlay keeps its identity until its own content changes, so a fix does not resend the whole route. */
-export function useMapOverlays({
-  gridExtent,
-  route,
-  tail,
-  maxSpeedMps,
-  cursor,
-}: OverlayContent): MapOverlay[] {
+export function useMapOverlays(content: OverlayContent): MapOverlay[] {
+  const { gridExtent, route, tail, maxSpeedMps, crowdedPins, cursor } = content;
   return [
     useGridOverlay(gridExtent),
     useRouteOverlay('route', route, maxSpeedMps),
     useRouteOverlay('tail', tail, maxSpeedMps),
-    useDotOverlay('start', route[0] ?? tail[0] ?? null, 'good'),
-    useDotOverlay('cursor', cursor, 'text'),
+    useDotOverlay('crowdedPins', crowdedPins),
+    useDotOverlay('start', (route.length > 0 ? route : tail).slice(0, 1)),
+    useDotOverlay('cursor', cursor ? [cursor] : []),
   ];
 }

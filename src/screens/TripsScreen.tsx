@@ -7,22 +7,25 @@ import { UnreadableNotice } from '../features/trips/UnreadableNotice';
 import { useSavedTrips } from '../features/trips/useSavedTrips';
 import { translate } from '../i18n/translate';
 import { ScreenLayout } from '../ui/ScreenLayout';
+import { useIsLandscape } from '../ui/useIsLandscape';
 
 export function TripsScreen(): ReactElement {
   const { trips, unreadableCount } = useSavedTrips();
+  const isLandscape = useIsLandscape();
+  const headerButtons = <TripSourceButtons placement="header" />;
   const title = translate('common.tabs.Trips');
   const notice = unreadableCount > 0 ? <UnreadableNotice subject="trips" count={unreadableCount} /> : null;
 
   if (trips.length === 0) {
     return (
-      <ScreenLayout title={title}>
+      <ScreenLayout title={title} headerAction={isLandscape && headerButtons}>
         {notice}
-        <EmptyTrips />
+        <EmptyTrips>{!isLandscape && <TripSourceButtons placement="content" />}</EmptyTrips>
       </ScreenLayout>
     );
   }
   return (
-    <ScreenLayout title={title} headerAction={<TripSourceButtons placement="header" />} isScrollable={false}>
+    <ScreenLayout title={title} headerAction={headerButtons} isScrollable={false}>
       <TripList trips={trips} notice={notice} />
     </ScreenLayout>
   );

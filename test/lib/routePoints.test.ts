@@ -28,9 +28,12 @@ describe('route codec', () => {
     );
   });
 
-  test.each([[[1, 2, 3]], [[1, 2, 3, 4, null]], [[1, 2, 3, 4, 0.5]], ['text']])('the schema rejects %j', (value) => {
-    expect(encodedRouteSchema.safeParse(value).success).toBe(false);
-  });
+  test.each([[[1, 2, 3]], [[1, 2, 3, 4, null]], [[1, 2, 3, 4, 0.5]], ['text']])(
+    'the schema rejects %j',
+    (value) => {
+      expect(encodedRouteSchema.safeParse(value).success).toBe(false);
+    },
+  );
 });
 
 describe('interpolatePoint', () => {
@@ -58,19 +61,37 @@ describe('splitIntoSpeedRuns', () => {
   test('no run connects two segments', () => {
     const points = buildRoute(4, (index) => ({ lat: index, segmentIndex: index < 2 ? 0 : 1 }));
     const latitudes = splitIntoSpeedRuns(points, 1).map(({ positions }) => positions.map(([, lat]) => lat));
-    expect(latitudes).toEqual([[0, 1], [2, 3]]);
+    expect(latitudes).toEqual([
+      [0, 1],
+      [2, 3],
+    ]);
   });
 
   test('a change of speed starts a run at the end of the previous one', () => {
     const points = buildRoute(4, (index) => ({ lat: index, lon: 0, speedMps: index < 3 ? 10 : 20 }));
     expect(splitIntoSpeedRuns(points, 1)).toEqual([
-      { speedMps: 10, positions: [[0, 0], [0, 1], [0, 2]] },
-      { speedMps: 15, positions: [[0, 2], [0, 3]] },
+      {
+        speedMps: 10,
+        positions: [
+          [0, 0],
+          [0, 1],
+          [0, 2],
+        ],
+      },
+      {
+        speedMps: 15,
+        positions: [
+          [0, 2],
+          [0, 3],
+        ],
+      },
     ]);
   });
 
   test('longitudes continue past 180°', () => {
-    expect(splitIntoSpeedRuns(antimeridianRoute, 1)[0]?.positions.map(([lon]) => lon)).toEqual([179.5, 180.5]);
+    expect(splitIntoSpeedRuns(antimeridianRoute, 1)[0]?.positions.map(([lon]) => lon)).toEqual([
+      179.5, 180.5,
+    ]);
   });
 });
 

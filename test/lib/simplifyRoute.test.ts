@@ -1,9 +1,10 @@
-import { max, min, pairs } from 'd3-array';
+import { max, median, min, pairs } from 'd3-array';
 import fc from 'fast-check';
 
 import { computeDistanceM } from '../../src/lib/geo/coordinates';
-import { splitSegments } from '../../src/lib/overview/routePoint';
+import { splitSegments, type RoutePoint } from '../../src/lib/overview/routePoint';
 import { simplifyRoute } from '../../src/lib/overview/simplifyRoute';
+import { applySpeedMedian } from '../../src/lib/overview/speedMedian';
 import { createRouteBuilder, selectChartPoints } from '../../src/lib/overview/tripOverview';
 import { buildRoute } from '../support/routes';
 
@@ -27,6 +28,13 @@ const routeArbitrary = fc
     });
   });
 const budgetArbitrary = fc.integer({ min: 10, max: 200 });
+
+function buildOverviewRoute(points: RoutePoint[]) {
+  const builder = createRouteBuilder();
+  for (let index = 0; index < points.length; index += 4000)
+    builder.addPoints(points.slice(index, index + 4000));
+  return builder.buildRoute();
+}
 
 test('the result never exceeds maxPointCount', () => {
   fc.assert(
@@ -78,15 +86,37 @@ test('a straight line across 180° spends no points on the crossing', () => {
   expect(simplifyRoute(buildLine(179.9567), 50)).toHaveLength(simplifyRoute(buildLine(10), 50).length);
 });
 
+test('the median filter agrees with the median of d3-array', () => {
+  fc.assert(
+    fc.property(fc.array(fc.nat(6), { minLength: 5, maxLength: 5 }), (speeds) => {
+      const points = buildRoute(5, (index) => ({ speedMps: speeds[index] }));
+      expect(applySpeedMedian(points)[2]?.speedMps).toBe(median(speeds));
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+test('an overview leaves out a speed spike of one fix', () => {
+  const points = buildRoute(5, (index) => ({ speedMps: index === 2 ? 35 : 21 }));
+  expect(max(buildOverviewRoute(points), (point) => point.speedMps)).toBe(21);
+});
+
+test('a 40-hour track keeps a peak from its first minute', () => {
+  const points = buildRoute(144_000, (index) => ({
+    lat: 0.002 * Math.sin(index / 10),
+    lon: index / 1e5,
+    speedMps: index > 20 && index < 30 ? 30 : 10,
+  }));
+  expect(max(buildOverviewRoute(points), (point) => point.speedMps)).toBe(30);
+});
+
 describe('a nine-hour track of circles with a radius of 2 km', () => {
   const points = buildRoute(32_400, (index) => ({
     lat: 0.018 * Math.sin(index / 200),
     lon: 0.018 * Math.cos(index / 200),
-    speedMps: { 20_001: 23.4, 9002: 0.5 }[index] ?? 10 + Math.sin(index),
+    speedMps: { 4001: 23.4, 1802: 0.5 }[Math.floor(index / 5)] ?? 10 + Math.sin(index),
   }));
-  const builder = createRouteBuilder();
-  for (let index = 0; index < points.length; index += 4000) builder.addPoints(points.slice(index, index + 4000));
-  const route = builder.buildRoute();
+  const route = buildOverviewRoute(points);
 
   test('has at most 2,500 points', () => {
     expect(route.length).toBeLessThanOrEqual(2500);
@@ -97,7 +127,7 @@ describe('a nine-hour track of circles with a radius of 2 km', () => {
     expect(measureLengthM(route) / measureLengthM(points)).toBeGreaterThan(0.999);
   });
 
-  test('charts a peak and a stop that last one second', () => {
+  test('charts a peak and a stop that last five seconds', () => {
     const speeds = selectChartPoints(route).map(({ speedMps }) => speedMps);
     expect([min(speeds), max(speeds)]).toEqual([0.5, 23.4]);
   });

@@ -24,7 +24,13 @@ test('a month row precedes the trips of each month', () => {
   const trips = ['2027-01-09', '2027-01-03', '2026-01-28'].map((date) =>
     buildTrip({ startedAt: `${date}T00:00:00.000Z` }),
   );
-  expect(buildTripListRows(trips).map(({ type }) => type)).toEqual(['month', 'trip', 'trip', 'month', 'trip']);
+  expect(buildTripListRows(trips).map(({ type }) => type)).toEqual([
+    'month',
+    'trip',
+    'trip',
+    'month',
+    'trip',
+  ]);
 });
 
 test('a trip belongs to the month of its own time zone', () => {

@@ -80,6 +80,35 @@ test('a fix sends only the tail to the renderer', async () => {
   expect(changedOverlays.map(({ id }) => id)).toEqual(['tail']);
 });
 
+describe('twenty pins, 100 m apart', () => {
+  const pins = buildRoute(20).map((_, index) => ({
+    id: String(index),
+    number: index + 1,
+    label: 'Pin',
+    lat: index * 0.0009,
+    lon: 0,
+  }));
+
+  async function listPinIdsAtZoom(zoom: number, selectedPinId?: string) {
+    await renderMap({ pins, selectedPinId, boat: null, focus: null });
+    act(() => getMapProps().onViewportChange({ center: pins[0]!, zoom }));
+    return getMapProps().markers.map(({ id }) => id);
+  }
+
+  test('are thinned to those that have room', async () => {
+    expect(await listPinIdsAtZoom(12)).toEqual(['5', '12', '19']);
+    expect(getOverlayFeatures('crowdedPins')).toHaveLength(17);
+  });
+
+  test('always include the selected one', async () => {
+    expect(await listPinIdsAtZoom(12, '6')).toEqual(['5', '6', '12', '19']);
+  });
+
+  test('all show when zoomed in', async () => {
+    expect(await listPinIdsAtZoom(15)).toHaveLength(20);
+  });
+});
+
 test('the scale bar follows the zoom', async () => {
   await renderMap({ focus: null });
   act(() => getMapProps().onViewportChange({ center: BOAT, zoom: 10 }));

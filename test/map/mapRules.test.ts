@@ -23,7 +23,10 @@ describe('camera', () => {
   test('fitted bounds touch the insets of their longer side', () => {
     const insets = { top: 100, right: 0, bottom: 20, left: 0 };
     const viewport = fitBounds({ west: 151, east: 151, south: -34, north: -33.9 }, { size: SIZE, insets });
-    expect([projectToScreen(viewport, -33.9, 151), projectToScreen(viewport, -34, 151)]).toEqual([[200, 100], [200, 380]]);
+    expect([projectToScreen(viewport, -33.9, 151), projectToScreen(viewport, -34, 151)]).toEqual([
+      [200, 100],
+      [200, 380],
+    ]);
   });
 
   test('bounds across 180° fit at a valid longitude', () => {
@@ -34,7 +37,9 @@ describe('camera', () => {
   });
 
   test('a single position fits at zoom 16', () => {
-    expect(fitBounds({ west: 151, east: 151, south: -34, north: -34 }, { size: SIZE, insets: NO_INSETS }).zoom).toBe(16);
+    expect(
+      fitBounds({ west: 151, east: 151, south: -34, north: -34 }, { size: SIZE, insets: NO_INSETS }).zoom,
+    ).toBe(16);
   });
 
   test('a followed position is in the middle of the uncovered area', () => {
@@ -63,7 +68,9 @@ describe('grid', () => {
   });
 
   test('meridians continue on both sides of 180°', () => {
-    const { features } = buildGridFeatures(selectGridExtent({ center: { lat: -17, lon: 180 }, zoom: 7 }, SIZE));
+    const { features } = buildGridFeatures(
+      selectGridExtent({ center: { lat: -17, lon: 180 }, zoom: 7 }, SIZE),
+    );
     const longitudes = features[1]!.geometry.coordinates.map(([start]) => start![0]);
     expect(longitudes).toEqual(expect.arrayContaining([179, 180, 181]));
   });

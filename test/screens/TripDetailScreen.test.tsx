@@ -17,9 +17,16 @@ async function launchWithTrip(overrides: Partial<Trip> = {}, waypointCount = 2) 
   const app = await launchNativeApp();
   const trip = await storeTrip(app, overrides);
   const waypoints = range(waypointCount).map((order) =>
-    buildWaypoint(trip.id, { order, title: `Stop ${order + 1}`, speedMps: 10, t: toIsoDateTime(ROUTE_START_MS + order * 60_000) }),
+    buildWaypoint(trip.id, {
+      order,
+      title: `Stop ${order + 1}`,
+      speedMps: 10,
+      t: toIsoDateTime(ROUTE_START_MS + order * 60_000),
+    }),
   );
-  await getWaypointCollection(app.runtime.database, trip.id).writeMany(waypoints.map((entry) => [entry.id, entry]));
+  await getWaypointCollection(app.runtime.database, trip.id).writeMany(
+    waypoints.map((entry) => [entry.id, entry]),
+  );
   return { app, trip, showTrip: () => renderApp(app, 'TripDetail', { tripId: trip.id }) };
 }
 
@@ -36,7 +43,9 @@ function fireChartGesture(name: 'scrub' | 'tap', x: number) {
 }
 
 function expectSelectedWaypoint(number: number, time: RegExp) {
-  const labels = screen.getAllByRole('button', { selected: true }).map(({ props }) => props.accessibilityLabel);
+  const labels = screen
+    .getAllByRole('button', { selected: true })
+    .map(({ props }) => props.accessibilityLabel);
   expect(labels).toEqual([`Pin ${number}: Stop ${number}`, expect.stringContaining(`Stop ${number}`)]);
   expect(screen.getByTestId('trip.speedChart')).toHaveAccessibilityValue({ text: time });
 }

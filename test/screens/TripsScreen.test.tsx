@@ -26,7 +26,9 @@ function listRowNames() {
 }
 
 function requestRowDeletion() {
-  fireEvent(screen.getByTestId('trips.row'), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+  fireEvent(screen.getByTestId('trips.row'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'delete' },
+  });
 }
 
 test('a fresh install shows the empty message', async () => {
@@ -35,7 +37,9 @@ test('a fresh install shows the empty message', async () => {
 });
 
 test('trips are listed newest first', async () => {
-  await openTrips(await launchWithTrips({ name: 'Older', startedAt: '2026-12-28T00:00:00.000Z' }, { name: 'Newer' }));
+  await openTrips(
+    await launchWithTrips({ name: 'Older', startedAt: '2026-12-28T00:00:00.000Z' }, { name: 'Newer' }),
+  );
   expect(listRowNames()).toEqual(['Newer', 'Older']);
 });
 
@@ -94,6 +98,8 @@ test('a long list reads the thumbnails of its first rows and no track', async ()
   const app = await launchWithTrips(...range(100).map(() => ({})));
   const getValues = jest.spyOn(app.services.keyValueStore, 'getValues');
   await openTrips(app);
-  const recordNames = getValues.mock.calls.flatMap(([keys]) => keys.map((key) => key.split('/').slice(2).join('/')));
+  const recordNames = getValues.mock.calls.flatMap(([keys]) =>
+    keys.map((key) => key.split('/').slice(2).join('/')),
+  );
   expect(recordNames).toEqual(Array(9).fill('overview/thumbnail'));
 });

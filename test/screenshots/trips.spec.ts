@@ -27,7 +27,9 @@ async function damageTrack(page: Page, tripId: string, chunkIndexes: number[] | 
     async ([prefix, indexes]) => {
       const { database } = window.wakereel!.runtime;
       const keys =
-        indexes === 'all' ? database.listKeys(`${prefix}track/`) : indexes.map((index) => `${prefix}track/${index}`);
+        indexes === 'all'
+          ? database.listKeys(`${prefix}track/`)
+          : indexes.map((index) => `${prefix}track/${index}`);
       await database.remove(database.listKeys(`${prefix}overview/`));
       await database.write(keys.map((key) => [key, 'damaged']));
     },
@@ -80,7 +82,11 @@ defineScreenState('trips-unreadable', {
   },
 });
 
-defineScreenState('trip-detail', { isMain: true, launch: launchTrip(SAMPLE_TRIP_IDS.harbour), reachState: waitForMap });
+defineScreenState('trip-detail', {
+  isMain: true,
+  launch: launchTrip(SAMPLE_TRIP_IDS.harbour),
+  reachState: waitForMap,
+});
 
 defineScreenState('trip-detail-scrubbing', {
   isMain: true,
@@ -103,10 +109,10 @@ defineScreenState('trip-detail-received', {
   launch: SAMPLES,
   async reachState(page) {
     await openTripsTab(page);
-    await page.evaluate(
-      ([tripId, name]) => window.wakereel!.runtime.trips.renameTrip(tripId, name),
-      [SAMPLE_TRIP_IDS.wakeSet, LONG_NAME] as const,
-    );
+    await page.evaluate(([tripId, name]) => window.wakereel!.runtime.trips.renameTrip(tripId, name), [
+      SAMPLE_TRIP_IDS.wakeSet,
+      LONG_NAME,
+    ] as const);
     await openTripRow(page, LONG_NAME);
     await waitForMap(page);
   },

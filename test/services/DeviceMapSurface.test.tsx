@@ -55,14 +55,19 @@ beforeEach(() => mockSetStop.mockClear());
 
 test('the camera starts at longitude, then latitude', () => {
   renderSurface();
-  expect(findNativeViews('MLRNCamera')[0]?.props.initialViewState).toEqual({ center: [151.26, -33.85], zoom: 13 });
+  expect(findNativeViews('MLRNCamera')[0]?.props.initialViewState).toEqual({
+    center: [151.26, -33.85],
+    zoom: 13,
+  });
 });
 
 test('a camera move waits for the style', () => {
   renderSurface();
   expect(mockSetStop).not.toHaveBeenCalled();
   emitMapEvent('didFinishLoadingStyle');
-  expect(mockSetStop.mock.calls).toEqual([[{ center: [151.26, -33.85], zoom: 13, duration: 1000, easing: 'linear' }]]);
+  expect(mockSetStop.mock.calls).toEqual([
+    [{ center: [151.26, -33.85], zoom: 13, duration: 1000, easing: 'linear' }],
+  ]);
 });
 
 test('an overlay becomes a source that drops no short line', () => {
@@ -76,7 +81,9 @@ test('an overlay becomes a source that drops no short line', () => {
 
 test('the layers of an overlay keep their order and their paint', () => {
   renderSurface();
-  expect(findNativeViews('MLRNLayer').map(({ props }) => [props.id, Object.keys(props.reactStyle).sort()])).toEqual([
+  expect(
+    findNativeViews('MLRNLayer').map(({ props }) => [props.id, Object.keys(props.reactStyle).sort()]),
+  ).toEqual([
     ['route-casing', ['lineCap', 'lineColor', 'lineJoin', 'lineWidth']],
     ['route-speed', ['lineCap', 'lineColor', 'lineJoin', 'lineWidth']],
   ]);
@@ -104,7 +111,9 @@ test('an animation that the app starts reports no gesture', () => {
 test('a native tap on a marker calls onPress', () => {
   const onPress = jest.fn();
   const position = { lat: -33.85, lon: 151.26 };
-  renderSurface({ markers: [{ id: 'pin', label: 'Pin 1', position, anchor: 'bottom', onPress, content: <View /> }] });
+  renderSurface({
+    markers: [{ id: 'pin', label: 'Pin 1', position, anchor: 'bottom', onPress, content: <View /> }],
+  });
   fireEvent.press(findNativeViews(Platform.OS === 'android' ? 'MLRNMarkerView' : 'MLRNPointAnnotation')[0]!);
   expect(onPress).toHaveBeenCalledTimes(1);
 });

@@ -29,7 +29,11 @@ export function buildRoute(
 }
 
 /** Stores a trip and its track, without an overview. */
-export async function storeTrip({ runtime }: HeadlessApp, overrides: Partial<Trip> = {}, points = buildRoute(300)) {
+export async function storeTrip(
+  { runtime }: HeadlessApp,
+  overrides: Partial<Trip> = {},
+  points = buildRoute(300),
+) {
   const trip = buildTrip({ pointCount: points.length, ...overrides });
   await writeTrackPoints(runtime.database, trip.id, points);
   await runtime.trips.addTrip(trip);

@@ -1,9 +1,14 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ComponentProps } from 'react';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { buildLinePath, createChartScales, interpolateSeries, PLOT_MARGIN } from '../../src/ui/charts/chartGeometry';
+import {
+  buildLinePath,
+  createChartScales,
+  interpolateSeries,
+  PLOT_MARGIN,
+} from '../../src/ui/charts/chartGeometry';
 import { LineChart } from '../../src/ui/charts/LineChart';
 
 const PLOT_SIZE = 100;
@@ -11,12 +16,18 @@ const WIDTH = PLOT_SIZE + PLOT_MARGIN.left + PLOT_MARGIN.right;
 const HEIGHT = PLOT_SIZE + PLOT_MARGIN.top + PLOT_MARGIN.bottom;
 const SERIES = {
   lines: [
-    [{ x: 0, y: 0 }, { x: 40, y: 10 }],
-    [{ x: 60, y: 5 }, { x: 100, y: 5 }],
+    [
+      { x: 0, y: 0 },
+      { x: 40, y: 10 },
+    ],
+    [
+      { x: 60, y: 5 },
+      { x: 100, y: 5 },
+    ],
   ],
 };
 
-function renderChart(overrides: Partial<ComponentProps<typeof LineChart>> = {}) {
+async function renderChart(overrides: Partial<ComponentProps<typeof LineChart>> = {}) {
   const callbacks = { onCursorChange: jest.fn(), onMarkerPress: jest.fn() };
   render(
     <LineChart
@@ -30,7 +41,11 @@ function renderChart(overrides: Partial<ComponentProps<typeof LineChart>> = {}) 
       {...overrides}
     />,
   );
-  fireEvent(screen.getByLabelText('Speed'), 'layout', { nativeEvent: { layout: { width: WIDTH, height: HEIGHT } } });
+  fireEvent(screen.getByLabelText('Speed'), 'layout', {
+    nativeEvent: { layout: { width: WIDTH, height: HEIGHT } },
+  });
+  // A gesture takes its new callbacks after the render.
+  await act(() => new Promise((resolve) => setImmediate(resolve)));
   return callbacks;
 }
 
@@ -44,11 +59,20 @@ function fireAction(actionName: string) {
 }
 
 test('no path connects two lines', () => {
-  expect(buildLinePath(SERIES.lines, createChartScales([SERIES], WIDTH, HEIGHT))).toBe('M34,110L74,10M94,60L134,60');
+  expect(buildLinePath(SERIES.lines, createChartScales([SERIES], WIDTH, HEIGHT))).toBe(
+    'M34,110L74,10M94,60L134,60',
+  );
 });
 
 test('the y axis includes zero and negative values', () => {
-  const series = { lines: [[{ x: 0, y: -0.2 }, { x: 1, y: -0.1 }]] };
+  const series = {
+    lines: [
+      [
+        { x: 0, y: -0.2 },
+        { x: 1, y: -0.1 },
+      ],
+    ],
+  };
   expect(createChartScales([series], WIDTH, HEIGHT).yScale.domain()).toEqual([-0.2, 0]);
 });
 
@@ -57,36 +81,45 @@ test('a series of zeros lies on the bottom axis', () => {
   expect(yScale(0)).toBe(HEIGHT - PLOT_MARGIN.bottom);
 });
 
-test.each([[0, 0], [10, 2.5], [50, null], [100, 5], [101, null]])('the series at x = %d is %j', (x, expectedY) => {
+test.each([
+  [0, 0],
+  [10, 2.5],
+  [50, null],
+  [100, 5],
+  [101, null],
+])('the series at x = %d is %j', (x, expectedY) => {
   expect(interpolateSeries(SERIES, x)).toBe(expectedY);
 });
 
-test('a drag moves the cursor', () => {
-  const { onCursorChange } = renderChart();
+test('a drag moves the cursor', async () => {
+  const { onCursorChange } = await renderChart();
   fireGesture('scrub', 25, 50);
   expect(onCursorChange).toHaveBeenLastCalledWith(25);
 });
 
-test('a drag beyond the plot stops at its end', () => {
-  const { onCursorChange } = renderChart();
+test('a drag beyond the plot stops at its end', async () => {
+  const { onCursorChange } = await renderChart();
   fireGesture('scrub', 500, 50);
   expect(onCursorChange).toHaveBeenLastCalledWith(100);
 });
 
-test('a tap near a marker presses it', () => {
-  const { onMarkerPress } = renderChart();
+test('a tap near a marker presses it', async () => {
+  const { onMarkerPress } = await renderChart();
   fireGesture('tap', 50, 10);
   expect(onMarkerPress).toHaveBeenCalledWith('peak');
 });
 
-test('a tap away from the markers moves the cursor', () => {
-  const { onCursorChange } = renderChart();
+test('a tap away from the markers moves the cursor', async () => {
+  const { onCursorChange } = await renderChart();
   fireGesture('tap', 50, 80);
   expect(onCursorChange).toHaveBeenCalledWith(50);
 });
 
-test.each([['increment', 55], ['decrement', 45]])('the %s action steps the cursor from 50 to %d', (actionName, expectedX) => {
-  const { onCursorChange } = renderChart({ cursorX: 50 });
+test.each([
+  ['increment', 55],
+  ['decrement', 45],
+])('the %s action steps the cursor from 50 to %d', async (actionName, expectedX) => {
+  const { onCursorChange } = await renderChart({ cursorX: 50 });
   fireAction(actionName);
   expect(onCursorChange).toHaveBeenCalledWith(expectedX);
 });

@@ -59,6 +59,7 @@ function MarkerView({ map, marker }: { map: MapLibreMap; marker: MapMarker }): R
         aria-label={label}
         aria-selected={isSelected}
         onClick={onPress}
+        style={{ zIndex: isSelected ? 2 : 1 }}
       >
         {content}
       </div>
@@ -120,7 +121,12 @@ export function PreviewMapSurface(props: MapSurfaceProps): ReactElement {
   }, [loadedMap, camera]);
 
   return (
-    <div ref={containerRef} data-testid="map.surface" aria-busy={!isIdle} style={{ flex: 1 }}>
+    <div
+      ref={containerRef}
+      data-testid="map.surface"
+      aria-busy={!isIdle}
+      style={{ flex: 1, isolation: 'isolate' }}
+    >
       {loadedMap &&
         overlays.map((overlay) => <OverlaySource key={overlay.id} map={loadedMap} {...overlay} />)}
       {loadedMap && markers.map((marker) => <MarkerView key={marker.id} map={loadedMap} marker={marker} />)}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
 
@@ -9,7 +9,6 @@ import { useTheme } from '../../theme/theme';
 import { Button } from '../../ui/Button';
 import { StatusPanel } from '../../ui/StatusPanel';
 import { useIsLandscape } from '../../ui/useIsLandscape';
-import { TripSourceButtons } from './TripSourceButtons';
 
 function RouteIllustration(): ReactElement {
   const { colors } = useTheme();
@@ -33,7 +32,8 @@ function RouteIllustration(): ReactElement {
   );
 }
 
-export function EmptyTrips(): ReactElement {
+/** `children` are further actions. */
+export function EmptyTrips({ children }: { children: ReactNode }): ReactElement {
   const navigation = useNavigation();
   return (
     <StatusPanel illustration={<RouteIllustration />} title={translate('trips.empty')}>
@@ -42,7 +42,7 @@ export function EmptyTrips(): ReactElement {
         variant="primary"
         onPress={() => navigation.navigate('Tabs', { screen: 'Dashboard' })}
       />
-      <TripSourceButtons placement="content" />
+      {children}
     </StatusPanel>
   );
 }

@@ -43,9 +43,13 @@ const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   landscapeScreen: { flexDirection: 'row' },
   map: { flex: 47 },
+  // The negative margin leaves only the border against the map in view.
   details: {
+    margin: -1,
     flex: 53,
     overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
     borderTopLeftRadius: RADIUS.sheet,
     backgroundColor: colors.background,
   },

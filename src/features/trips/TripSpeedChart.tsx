@@ -19,6 +19,8 @@ import type { AsyncValue } from '../../ui/useAsyncValue';
 import { buildSpeedSeries, createTimeAxis } from './speedChartData';
 
 const CHART_HEIGHT = 136;
+/** In the display unit. */
+const MIN_TOP_SPEED = 3;
 
 interface ChartControls {
   trip: Trip;
@@ -71,6 +73,7 @@ function RouteSpeedChart(props: ChartControls & { route: readonly RoutePoint[] }
       <LineChart
         testID="trip.speedChart"
         height={CHART_HEIGHT}
+        minTopY={MIN_TOP_SPEED}
         series={series}
         xAxis={xAxis}
         summary={translate('trips.chart.summary', {

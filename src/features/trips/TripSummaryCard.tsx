@@ -20,6 +20,7 @@ export function TripSummaryCard({ trip }: { trip: Trip }): ReactElement {
   const { formatDate } = useRuntime();
   const noteCount = useNoteCount(trip.id);
   const isNarrow = useIsNarrow();
+  const receivedTag = trip.origin === 'received' && <Badge tone="info" label={translate('trips.received')} />;
 
   return (
     <Card style={styles.card}>
@@ -30,12 +31,14 @@ export function TripSummaryCard({ trip }: { trip: Trip }): ReactElement {
             <AppText variant="section" numberOfLines={2} style={styles.name}>
               {trip.name}
             </AppText>
-            {trip.origin === 'received' && <Badge tone="info" label={translate('trips.received')} />}
+            {!isNarrow && receivedTag}
           </View>
           <AppText variant="caption" color="mutedText">
             {describeTripDate(trip, noteCount, formatDate)}
           </AppText>
-          {!isNarrow && (
+          {isNarrow ? (
+            <View style={styles.tagRow}>{receivedTag}</View>
+          ) : (
             <View style={styles.figures}>
               <TripFigures trip={trip} />
             </View>
@@ -53,5 +56,6 @@ const styles = StyleSheet.create({
   text: { flex: 1, gap: 2 },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.sm },
   name: { flex: 1 },
+  tagRow: { flexDirection: 'row' },
   figures: { marginTop: SPACE.xs },
 });

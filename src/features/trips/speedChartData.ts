@@ -35,7 +35,8 @@ export function createTimeAxis(utcOffsetMinutes: Trip['utcOffsetMinutes'], forma
     formatTick: (timeMs) =>
       formatDate(timeMs, utcOffsetMinutes, (timeMs + offsetMs) % DAY_MS === 0 ? 'dayMonth' : 'time'),
     selectTicks(startMs, endMs, minStepMs) {
-      const stepMs = TICK_STEPS_MS.find((step) => step >= minStepMs) ?? Math.ceil(minStepMs / DAY_MS) * DAY_MS;
+      const stepMs =
+        TICK_STEPS_MS.find((step) => step >= minStepMs) ?? Math.ceil(minStepMs / DAY_MS) * DAY_MS;
       const firstTickMs = Math.ceil((startMs + offsetMs) / stepMs) * stepMs - offsetMs;
       return firstTickMs <= endMs ? range(firstTickMs, endMs + 1, stepMs) : [startMs];
     },

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { translate } from '../../i18n/translate';
 import type { WaypointEntry } from '../../lib/waypoints/waypointEntry';
-import type { MapPin } from '../../map/RouteMap';
+import type { MapPin } from '../../map/usePinMarkers';
 import { getWaypointTitle } from '../waypoints/waypointText';
 
 export function useWaypointPins(waypoints: readonly WaypointEntry[]): MapPin[] {

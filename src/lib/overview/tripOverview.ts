@@ -1,12 +1,14 @@
 import type { RoutePoint } from './routePoint';
 import { simplifyRoute } from './simplifyRoute';
 import { findSpeedExtremeIndexes } from './speedExtremes';
+import { applySpeedMedian } from './speedMedian';
 
 /** The map draws a point at most twice, so this keeps a route under 5,000 vertices. */
 export const MAX_ROUTE_POINT_COUNT = 2500;
-const MIN_BLOCK_POINT_COUNT = 16_000;
+const MAX_INTERIM_POINT_COUNT = 2 * MAX_ROUTE_POINT_COUNT;
+const BLOCK_POINT_COUNT = 15_000;
 const MAX_THUMBNAIL_POINT_COUNT = 160;
-const CHART_BUCKET_COUNT = 150;
+const CHART_BUCKET_COUNT = 75;
 
 /** What the screens draw of a saved trip, at a size that does not grow with the track. */
 export interface TripOverview {
@@ -21,18 +23,25 @@ interface RouteBuilder {
   buildRoute(): RoutePoint[];
 }
 
-/** Simplifies a long track in blocks, so that neither the memory nor a single step grows with it as fast. */
+/** Simplifies as points arrive, so that neither the memory nor the longest step grows with the track. */
 export function createRouteBuilder(): RouteBuilder {
-  const simplifiedBlocks: RoutePoint[][] = [];
-  let block: readonly RoutePoint[] = [];
+  let simplifiedPoints: RoutePoint[] = [];
+  let newPoints: readonly RoutePoint[] = [];
+
   return {
     addPoints(points) {
-      block = block.concat(points);
-      if (block.length < MIN_BLOCK_POINT_COUNT) return;
-      simplifiedBlocks.push(simplifyRoute(block, MAX_ROUTE_POINT_COUNT));
-      block = [];
+      newPoints = newPoints.concat(points);
+      if (newPoints.length < BLOCK_POINT_COUNT) return;
+      if (simplifiedPoints.length >= BLOCK_POINT_COUNT) {
+        simplifiedPoints = simplifyRoute(simplifiedPoints, MAX_INTERIM_POINT_COUNT);
+      }
+      simplifiedPoints = simplifiedPoints.concat(
+        simplifyRoute(applySpeedMedian(newPoints), MAX_ROUTE_POINT_COUNT),
+      );
+      newPoints = [];
     },
-    buildRoute: () => simplifyRoute([...simplifiedBlocks, block].flat(), MAX_ROUTE_POINT_COUNT),
+    buildRoute: () =>
+      simplifyRoute(simplifiedPoints.concat(applySpeedMedian(newPoints)), MAX_ROUTE_POINT_COUNT),
   };
 }
 

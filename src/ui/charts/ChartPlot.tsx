@@ -14,7 +14,7 @@ import {
   type ChartSeries,
 } from './chartGeometry';
 
-const LINE_WIDTH = 2.5;
+const LINE_WIDTH = 2.25;
 const FILL_OPACITY = 0.14;
 const X_LABEL_WIDTH = 62;
 const LABEL_HEIGHT = 20;
@@ -40,7 +40,8 @@ export const ChartPlot = memo(function ChartPlot(props: ChartPlotProps): ReactEl
 
   const [minX = 0, maxX = 0] = xScale.domain();
   const labelCount = (width - PLOT_MARGIN.left - PLOT_MARGIN.right) / X_LABEL_WIDTH;
-  const xTicks = xAxis.selectTicks?.(minX, maxX, (maxX - minX) / labelCount) ?? xScale.ticks(Math.floor(labelCount));
+  const xTicks =
+    xAxis.selectTicks?.(minX, maxX, (maxX - minX) / labelCount) ?? xScale.ticks(Math.floor(labelCount));
   const yTicks = yScale.ticks(Y_TICK_COUNT);
   const formatYTick = yScale.tickFormat(Y_TICK_COUNT, '~f');
 
@@ -60,11 +61,7 @@ export const ChartPlot = memo(function ChartPlot(props: ChartPlotProps): ReactEl
         {series.map(({ lines, color = 'primary', dash = 'solid', isFilled }, index) => (
           <Fragment key={index}>
             {isFilled && (
-              <Path
-                d={buildAreaPath(lines, props)}
-                fill={colors[color]}
-                fillOpacity={FILL_OPACITY}
-              />
+              <Path d={buildAreaPath(lines, props)} fill={colors[color]} fillOpacity={FILL_OPACITY} />
             )}
             <Path
               d={buildLinePath(lines, props)}

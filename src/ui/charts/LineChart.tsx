@@ -19,6 +19,8 @@ import { ChartPlot, type XAxis } from './ChartPlot';
 const DEFAULT_HEIGHT = 140;
 /** A drag scrubs once it has moved this far sideways. A drag that first moves vertically scrolls. */
 const DRAG_THRESHOLD = 8;
+const DOT_RADIUS = { smallMarker: 2.5, marker: 5.5, cursor: 6, selectedMarker: 9 };
+const MAX_LARGE_MARKER_COUNT = 20;
 const ACCESSIBLE_STEP_COUNT = 20;
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -36,16 +38,21 @@ interface LineChartProps {
   cursorText?: string;
   /** Called for a drag, a tap or a screen reader's step. */
   onCursorChange?: (x: number) => void;
+  /** The y axis reaches at least this value, so that noise near zero does not fill the chart. */
+  minTopY?: number;
   height?: number;
   testID?: string;
 }
 
 export function LineChart(props: LineChartProps): ReactElement {
   const { series, xAxis, markers = [], cursorX = null, onCursorChange, onMarkerPress } = props;
-  const { height = DEFAULT_HEIGHT } = props;
+  const { height = DEFAULT_HEIGHT, minTopY } = props;
   const { colors } = useTheme();
   const [{ width }, handleLayout] = useLayoutSize();
-  const scales = useMemo(() => createChartScales(series, width, height), [series, width, height]);
+  const scales = useMemo(
+    () => createChartScales(series, width, height, minTopY),
+    [series, width, height, minTopY],
+  );
   const { xScale, yScale } = scales;
 
   const moveCursor = ({ x }: { x: number }): void => onCursorChange?.(xScale.invert(x));
@@ -82,11 +89,12 @@ export function LineChart(props: LineChartProps): ReactElement {
         r={radius}
         fill={fill}
         stroke={colors.surface}
-        strokeWidth={2}
+        strokeWidth={radius / 3}
       />
     );
   }
 
+  const markerRadius = markers.length > MAX_LARGE_MARKER_COUNT ? DOT_RADIUS.smallMarker : DOT_RADIUS.marker;
   const selectedMarker = markers.find(({ id }) => id === props.selectedMarkerId);
 
   return (
@@ -115,13 +123,23 @@ export function LineChart(props: LineChartProps): ReactElement {
                 strokeWidth={1.5}
               />
             )}
-            {markers.map(({ id, x, y }) => renderDot(id, x, y, 5, colors.waypoint))}
-            {selectedMarker && renderDot('selected', selectedMarker.x, selectedMarker.y, 9, colors.waypoint)}
+            {markers.map(({ id, x, y }) => renderDot(id, x, y, markerRadius, colors.waypoint))}
+            {selectedMarker &&
+              renderDot(
+                'selected',
+                selectedMarker.x,
+                selectedMarker.y,
+                DOT_RADIUS.selectedMarker,
+                colors.waypoint,
+              )}
             {cursorX !== null &&
               !selectedMarker &&
               series.map((oneSeries, index) => {
                 const y = interpolateSeries(oneSeries, cursorX);
-                return y !== null && renderDot(index, cursorX, y, 6, colors[oneSeries.color ?? 'text']);
+                return (
+                  y !== null &&
+                  renderDot(index, cursorX, y, DOT_RADIUS.cursor, colors[oneSeries.color ?? 'text'])
+                );
               })}
           </Svg>
         </View>

@@ -34,16 +34,17 @@ export interface ChartScales {
 export const PLOT_MARGIN = { top: 10, right: 10, bottom: 24, left: 34 };
 export const Y_TICK_COUNT = 3;
 
-/** The y axis always includes zero. A chart without extent on an axis gets an extent of 1. */
+/** The y axis always includes zero and `minTopY`. A chart without extent on an axis gets an extent of 1. */
 export function createChartScales(
   series: readonly ChartSeries[],
   width: number,
   height: number,
+  minTopY = 0,
 ): ChartScales {
   const points = series.flatMap(({ lines }) => lines.flat());
   const [minX = 0, maxX = 0] = extent(points, ({ x }) => x);
   const minY = Math.min(0, min(points, ({ y }) => y) ?? 0);
-  const maxY = Math.max(0, max(points, ({ y }) => y) ?? 0);
+  const maxY = Math.max(minTopY, max(points, ({ y }) => y) ?? 0);
   return {
     xScale: scaleLinear()
       .domain([minX, maxX > minX ? maxX : minX + 1])
@@ -58,12 +59,19 @@ export function createChartScales(
 }
 
 export function buildLinePath(lines: ChartSeries['lines'], { xScale, yScale }: ChartScales): string {
-  const buildPath = line<ChartPoint>(({ x }) => xScale(x), ({ y }) => yScale(y)).digits(1);
+  const buildPath = line<ChartPoint>(
+    ({ x }) => xScale(x),
+    ({ y }) => yScale(y),
+  ).digits(1);
   return lines.map((points) => buildPath(points)).join('');
 }
 
 export function buildAreaPath(lines: ChartSeries['lines'], { xScale, yScale }: ChartScales): string {
-  const buildPath = area<ChartPoint>(({ x }) => xScale(x), yScale(0), ({ y }) => yScale(y)).digits(1);
+  const buildPath = area<ChartPoint>(
+    ({ x }) => xScale(x),
+    yScale(0),
+    ({ y }) => yScale(y),
+  ).digits(1);
   return lines.map((points) => buildPath(points)).join('');
 }
 

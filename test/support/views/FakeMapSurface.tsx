@@ -27,6 +27,8 @@ export function getMapProps(): MapSurfaceProps {
   return screen.UNSAFE_getByType(FakeMapSurface).props as MapSurfaceProps;
 }
 
-export function getOverlayFeatures(overlayId: 'grid' | 'route' | 'tail' | 'start' | 'cursor') {
+export function getOverlayFeatures(
+  overlayId: 'grid' | 'route' | 'tail' | 'crowdedPins' | 'start' | 'cursor',
+) {
   return getMapProps().overlays.find(({ id }) => id === overlayId)!.data.features;
 }

@@ -32,7 +32,13 @@ const OverlaySource = memo(function OverlaySource({ id, data, layers }: MapOverl
 const MarkerView = memo(function MarkerView(marker: MapMarker): ReactElement {
   const { id, position, anchor, label, isSelected, onPress, content } = marker;
   return (
-    <Marker id={id} lngLat={[position.lon, position.lat]} anchor={anchor} onPress={() => onPress?.()}>
+    <Marker
+      id={id}
+      lngLat={[position.lon, position.lat]}
+      anchor={anchor}
+      style={{ zIndex: isSelected ? 2 : 1 }}
+      onPress={() => onPress?.()}
+    >
       <View
         accessible
         role={onPress ? 'button' : 'img'}
