@@ -1,13 +1,11 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import type { HeadlessApp } from '../../dev/standIns/headlessApp';
-import { computeDestination } from '../../src/lib/geo/coordinates';
 import type { LocationAccess } from '../../src/services/location';
 import { Canvas } from '../support/fiberMock';
+import { buildFixes, driveBoat, type RunOptions } from '../support/fixes';
 import { emitMotion, MOUNTS } from '../support/motionSamples';
 import { launchNativeApp, pressButton, renderApp } from '../support/renderApp';
-
-const START_POSITION = { lat: -33.87, lon: 151.36 };
 
 async function openDashboard(prepareServices?: (services: HeadlessApp['services']) => void) {
   const app = await launchNativeApp();
@@ -21,22 +19,7 @@ async function openDashboard(prepareServices?: (services: HeadlessApp['services'
 const openWithAccess = (access: LocationAccess) =>
   openDashboard(({ location }) => location.setAccess(access));
 
-/** Delivers one fix a second at each of `speedsMps`. */
-async function driveBoat(
-  { services }: HeadlessApp,
-  speedsMps: number[],
-  { courseDeg = 337, accuracyM = 4 } = {},
-) {
-  let position = START_POSITION;
-  for (const speedMps of speedsMps) {
-    position = computeDestination(position, speedMps, courseDeg);
-    await act(async () => {
-      services.clock.advanceTime(1000);
-      const timestampMs = services.clock.getTimeMs();
-      await services.location.emitFixes([{ timestampMs, ...position, speedMps, courseDeg, accuracyM }]);
-    });
-  }
-}
+const driveInAct = (app: HeadlessApp, options: RunOptions) => act(() => driveBoat(app, options));
 
 const getGauge = (name: string) => screen.getByTestId(`gauges.${name}`);
 const getButton = (name: string) => screen.getByRole('button', { name });
@@ -49,30 +32,31 @@ describe('GPS gauges', () => {
   });
 
   test('the dial speaks the speed with its unit', async () => {
-    await driveBoat(await openDashboard(), [10, 10]);
+    await driveInAct(await openDashboard(), { count: 2, speedMps: 10 });
     expect(screen.getByRole('img', { name: 'Speed 19.4 knots' })).toBeOnTheScreen();
   });
 
   test('the heading shows degrees and the compass point', async () => {
-    await driveBoat(await openDashboard(), [10, 10], { courseDeg: 359.6 });
+    await driveInAct(await openDashboard(), { count: 2, courseDeg: 359.6 });
     expect(getGauge('heading')).toHaveTextContent('0° N');
   });
 
   test('below 2 km/h there is no heading', async () => {
-    await driveBoat(await openDashboard(), [1, 1, 0.5]);
+    await driveInAct(await openDashboard(), { count: 2, speedMps: 0.5 });
     expect(getGauge('heading')).toHaveTextContent('—');
   });
 
   test('a steady gain of speed shows as acceleration', async () => {
-    await driveBoat(await openDashboard(), [2, 4, 6, 8, 10, 12]);
+    const app = await openDashboard();
+    for (const speedMps of [2, 4, 6, 8, 10, 12]) await driveInAct(app, { count: 1, speedMps });
     expect(getGauge('acceleration')).toHaveTextContent('+0.20');
   });
 
   test('picking the phone up shows no acceleration', async () => {
     const app = await openDashboard();
-    await driveBoat(app, [0, 0]);
+    await driveInAct(app, { count: 2, speedMps: 0 });
     act(() => emitMotion(app, { forwardG: 0.8, upG: 0.5, pitchDeg: 50 }, 2000));
-    await driveBoat(app, [0]);
+    await driveInAct(app, { count: 1, speedMps: 0 });
     expect(getGauge('acceleration')).toHaveTextContent('0.00');
   });
 
@@ -81,13 +65,16 @@ describe('GPS gauges', () => {
     [10.4, 'GPS fair · 11 m'],
     [80, 'GPS poor · 80 m'],
   ])('an accuracy of %d m reads %s', async (accuracyM, expected) => {
-    await driveBoat(await openDashboard(), [0, 0], { accuracyM });
+    const { services } = await openDashboard();
+    await act(() =>
+      services.location.emitFixes(buildFixes({ count: 1 }).map((fix) => ({ ...fix, accuracyM }))),
+    );
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
   test('after 5 s without a fix no gauge keeps its value', async () => {
     const app = await openDashboard();
-    await driveBoat(app, [10, 10]);
+    await driveInAct(app, { count: 2 });
     await act(async () => app.services.clock.advanceTime(5000));
     for (const name of ['dialSpeed', 'heading', 'acceleration'])
       expect(getGauge(name)).toHaveTextContent('—');

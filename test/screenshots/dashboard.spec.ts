@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { changeScenario, openTab, pressButton } from '../support/preview';
 import { defineScreenState } from '../support/screenshots';
 
-const UNDER_WAY = { boat: 'steady', speedKmh: 49 } as const;
+const UNDER_WAY = { boat: 'steady', speedKmh: 49, waves: 0.4 } as const;
 
 async function waitForGauges(page: Page) {
   await expect(page.getByTestId('gauges.gps')).toContainText(/good|fair|poor/);

@@ -4,7 +4,7 @@ import type { DeviceVector, MotionSample } from '../model/sensorReadings';
 import { addVectors, computeMeanVector, scaleVector, subtractVectors } from './vector';
 
 /** Averaging over this interval removes engine vibration and keeps the motion of the waves. */
-export const FRAME_INTERVAL_MS = 100;
+const FRAME_INTERVAL_MS = 100;
 /** A longer interval between samples means that the sensor was silent. */
 export const MAX_SAMPLE_GAP_MS = 1000;
 /** At least 30 s, for fixes that are delivered late. */

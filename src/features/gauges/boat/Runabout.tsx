@@ -55,9 +55,8 @@ export function Runabout(): ReactElement {
             <bufferAttribute attach="attributes-position" args={[positions, 3]} />
             <bufferAttribute attach="index" args={[indices, 1]} />
           </bufferGeometry>
-          <meshPhongMaterial
+          <meshLambertMaterial
             color={BOAT_COLORS[material]}
-            shininess={60}
             side={DOUBLE_SIDE}
             transparent={material === 'glass'}
             opacity={material === 'glass' ? 0.55 : 1}

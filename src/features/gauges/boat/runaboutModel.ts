@@ -19,17 +19,16 @@ type Part = Partial<Record<BoatMaterial, Surface[]>>;
 const listStations = (start: number, end: number, stepCount: number): number[] =>
   divideRange(0, Math.PI / 2, stepCount).map((angleRad) => interpolate(start, end, Math.sin(angleRad)));
 
-const HULL_STATIONS = listStations(0, 1, 22);
-const FOREDECK_STATIONS = listStations(COCKPIT.foreStation, 1, 12);
-const COCKPIT_STATIONS = divideRange(COCKPIT.aftStation, COCKPIT.foreStation, 6);
+const HULL_STATIONS = listStations(0, 1, 16);
+const FOREDECK_STATIONS = listStations(COCKPIT.foreStation, 1, 9);
+const COCKPIT_STATIONS = divideRange(COCKPIT.aftStation, COCKPIT.foreStation, 4);
 
 const raisePoint = ([x, y, z]: Point, height: number): Point => [x, y + height, z];
 const dropToFloor = ([x, , z]: Point): Point => [0.88 * x, COCKPIT.floorY, z];
 const moveToCenterline = ([, y, z]: Point): Point => [0, y, z];
 
 function createHull(): Part {
-  const createBand = (start: number, end: number): Surface[] => {
-    const fractions = divideRange(start, end, 2);
+  const createBand = (fractions: number[]): Surface[] => {
     const transomEdge = fractions.map((fraction) => locateSide(0, fraction));
     const side = sampleSurface(HULL_STATIONS, fractions, locateSide);
     return addPortSide([side, [transomEdge, transomEdge.map(moveToCenterline)]]);
@@ -40,23 +39,22 @@ function createHull(): Part {
     trim: addPortSide([
       sampleSurface(HULL_STATIONS, [0, 1], locateBottom),
       [bottomEdge, bottomEdge.map(moveToCenterline)],
-      createTube(sheerLine, 0.028),
+      createTube(sheerLine, 0.034),
     ]),
-    gelcoat: [...createBand(0, 0.14), ...createBand(0.78, 1)],
-    paint: createBand(0.14, 0.7),
-    accent: createBand(0.7, 0.78),
+    gelcoat: [...createBand([0, 0.14]), ...createBand([0.78, 1])],
+    paint: createBand([0.14, 0.42, 0.7]),
+    accent: createBand([0.7, 0.78]),
   };
 }
 
 function createDeck(): Part {
-  const gunwaleFractions = [0, 0.1, 0.4, 1].map((fraction) => fraction * COAMING_FRACTION);
+  const gunwaleFractions = [0, 0.25, 1].map((fraction) => fraction * COAMING_FRACTION);
   const fullFractions = [...gunwaleFractions, 0.35, 0.6, 1];
   const transomEdge = fullFractions.map((fraction) => locateDeck(0, fraction));
   const sheerY = locateDeck(0, 0)[1];
-  const createInlay = (start: number, end: number, height: number): Surface =>
-    sampleSurface(listStations(0.7, 0.965, 8), divideRange(start, end, 3), (station, fraction) =>
-      raisePoint(locateDeck(station, fraction), height),
-    );
+  const inlay = sampleSurface(listStations(0.7, 0.965, 6), divideRange(0.24, 0.94, 3), (station, fraction) =>
+    raisePoint(locateDeck(station, fraction), 0.016),
+  );
   return {
     gelcoat: addPortSide([
       sampleSurface([0, COCKPIT.aftStation], fullFractions, locateDeck),
@@ -64,7 +62,7 @@ function createDeck(): Part {
       sampleSurface(FOREDECK_STATIONS, fullFractions, locateDeck),
       [transomEdge, transomEdge.map(([x, , z]): Point => [x, sheerY, z])],
     ]),
-    teak: addPortSide([createInlay(0.24, 0.94, 0.012)]),
+    teak: addPortSide([inlay]),
   };
 }
 
@@ -123,10 +121,10 @@ function createWindscreen(): Part {
       radius,
     );
   const createPost = (fraction: number): Surface =>
-    createTube([locateWindscreen(fraction, 0), locateWindscreen(fraction, 1)], 0.018, [1, 0, 0]);
+    createTube([locateWindscreen(fraction, 0), locateWindscreen(fraction, 1)], 0.022, [1, 0, 0]);
   return {
     glass: addPortSide([sampleSurface(fractions, [0, 1], locateWindscreen)]),
-    trim: addPortSide([createRail(1, 0.025), createRail(0, 0.018), createPost(1 / 7), createPost(4 / 7)]),
+    trim: addPortSide([createRail(1, 0.03), createRail(0, 0.022), createPost(1 / 7), createPost(4 / 7)]),
   };
 }
 

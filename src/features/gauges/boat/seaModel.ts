@@ -31,11 +31,15 @@ function createLayer(surfaces: Surface[], computeOpacity: (point: Point) => numb
 }
 
 /** A sliver on the water that is pointed at both ends. `width` is measured at right angles to its path. */
-function createSliver(locateCenter: (fraction: number) => [x: number, z: number], width: number): Surface {
+function createSliver(
+  locateCenter: (fraction: number) => [x: number, z: number],
+  width: number,
+  stepCount = 10,
+): Surface {
   const [startX, startZ] = locateCenter(0);
   const [endX, endZ] = locateCenter(1);
   const directionRad = Math.atan2(endZ - startZ, endX - startX);
-  return sampleSurface(divideRange(0, 1, 10), [-0.5, 0.5], (fraction, side) => {
+  return sampleSurface(divideRange(0, 1, stepCount), [-0.5, 0.5], (fraction, side) => {
     const [x, z] = locateCenter(fraction);
     const offset = side * width * Math.sin(Math.PI * fraction);
     return [x - offset * Math.sin(directionRad), 0, z + offset * Math.cos(directionRad)];
@@ -46,7 +50,7 @@ function createRipple(index: number): Surface {
   const x = interpolate(-9, 9, (index * RIPPLE_STRIDE.x) % 1);
   const z = interpolate(HORIZON_Z + 0.6, 4.5, (index * RIPPLE_STRIDE.z) % 1);
   const length = 0.7 + 0.35 * (index % 3);
-  return createSliver((fraction) => [x + length * fraction, z], 0.1);
+  return createSliver((fraction) => [x + length * fraction, z], 0.1, 3);
 }
 
 /** Foam that leaves the chine at `station` and ends at `endX`, `endZ`. */
@@ -75,7 +79,7 @@ function createWake(): SeaLayer {
 
 function createShadow(): SeaLayer {
   const [halfWidth, halfLength] = [1.75, 3.7];
-  const ellipse = sampleSurface([0, 0.6, 1], divideRange(0, 2 * Math.PI, 32), (radius, angleRad) => [
+  const ellipse = sampleSurface([0, 0.6, 1], divideRange(0, 2 * Math.PI, 20), (radius, angleRad) => [
     radius * halfWidth * Math.cos(angleRad),
     0,
     radius * halfLength * Math.sin(angleRad),

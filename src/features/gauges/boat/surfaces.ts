@@ -12,8 +12,9 @@ export interface MeshData {
   indices: Uint16Array;
 }
 
-const TUBE_SIDE_COUNT = 6;
-const CORNER_STEP_COUNT = 3;
+const TUBE_SIDE_COUNT = 3;
+/** A smaller radius covers a few pixels, so one smoothly shaded bevel suffices. */
+const MAX_BEVEL_RADIUS = 0.1;
 
 export function interpolate(start: number, end: number, fraction: number): number {
   return start + (end - start) * fraction;
@@ -65,13 +66,14 @@ interface RoundedBox {
 
 /** A sphere of `radius` whose eight octants are moved out to the corners of the box. */
 export function createRoundedBox({ center, size, radius, rake = 0 }: RoundedBox): Surface {
+  const cornerStepCount = radius > MAX_BEVEL_RADIUS ? 3 : 1;
   const listQuadrantAngles = (quadrant: number): { angleRad: number; midAngleRad: number }[] =>
-    divideRange(quadrant, quadrant + 1, CORNER_STEP_COUNT).map((quarterTurns) => ({
+    divideRange(quadrant, quadrant + 1, cornerStepCount).map((quarterTurns) => ({
       angleRad: (quarterTurns * Math.PI) / 2,
       midAngleRad: ((quadrant + 0.5) * Math.PI) / 2,
     }));
   const latitudes = [-1, 0].flatMap(listQuadrantAngles);
-  const longitudes = [0, 1, 2, 3, 4].flatMap(listQuadrantAngles).slice(0, -CORNER_STEP_COUNT);
+  const longitudes = [0, 1, 2, 3, 4].flatMap(listQuadrantAngles).slice(0, -cornerStepCount);
   const offsetToCorner = (length: number, direction: number): number =>
     Math.sign(direction) * (length / 2 - radius);
 
