@@ -12,6 +12,24 @@ async function waitForGauges(page: Page) {
 
 defineScreenState('dashboard', { launch: UNDER_WAY, isMain: true, reachState: waitForGauges });
 
+defineScreenState('dashboard-tablet', {
+  launch: UNDER_WAY,
+  async reachState(page) {
+    await page.setViewportSize({ width: 820, height: 1180 });
+    await waitForGauges(page);
+  },
+});
+
+defineScreenState('dashboard-trip-open', {
+  launch: UNDER_WAY,
+  isMain: true,
+  async reachState(page) {
+    await pressButton(page, 'Start Trip');
+    await pressButton(page, 'Minimise');
+    await page.getByRole('button', { name: 'Open Trip', exact: true }).waitFor();
+  },
+});
+
 defineScreenState('dashboard-at-rest-uncalibrated', {
   launch: { boat: 'anchored', gps: 'fair', mount: 'upright', waves: 0 },
   reachState: waitForGauges,

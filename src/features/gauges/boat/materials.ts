@@ -1,7 +1,7 @@
 export const BOAT_COLORS = {
   gelcoat: '#F7FAFD',
   paint: '#0B5CAD',
-  trim: '#1B2A3B',
+  trim: '#26394F',
   teak: '#C8904F',
   cushion: '#F6E7CE',
   accent: '#F58A00',

@@ -137,7 +137,7 @@ function createStern(): Part {
       createRoundedBox({ center: [0, 0.46, z - 0.24], size: [0.34, 0.34, 0.4], radius: 0.05 }),
       createRoundedBox({ center: [0, -0.42, z + 0.08], size: [0.18, 0.18, 0.62], radius: 0.09 }),
     ],
-    accent: [createRoundedBox({ center: [0, 0.9, z + 0.007], size: [0.535, 0.05, 0.66], radius: 0.024 })],
+    accent: [createRoundedBox({ center: [0, 0.96, z], size: [0.55, 0.08, 0.44], radius: 0.015 })],
     teak: addPortSide([
       createRoundedBox({ center: [0.62, 0.3, TRANSOM_Z + 0.18], size: [0.66, 0.08, 0.46], radius: 0.04 }),
     ]),
