@@ -50,7 +50,11 @@ const importZones = [
   { target: ['./src', './index.ts', './functions/src'], from: ['./dev', './test'] },
 ];
 
-const nativeIoRestriction = { group: NATIVE_IO_MODULES, message: 'Import it in src/services/device only.' };
+const nativeIoRestriction = {
+  group: NATIVE_IO_MODULES,
+  allowTypeImports: true,
+  message: 'Import it in src/services/device only.',
+};
 const threeRestriction = {
   name: 'three',
   allowTypeImports: true,
