@@ -33,8 +33,8 @@ export const SAMPLE_WAYPOINTS_BY_TRIP_ID: Record<string, SampleWaypoint[]> = {
     },
     {
       title: 'Swim stop',
-      lat: -33.8173,
-      lon: 151.275,
+      lat: -33.8197,
+      lon: 151.271,
       notes: [
         { kind: 'photo', name: 'cove' },
         { kind: 'photo', name: 'sunset' },

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { translate } from '../../i18n/translate';
 import type { MediaNote } from '../../lib/model/mediaNote';
+import { hasPicture } from '../../lib/waypoints/noteKinds';
 import { listTilePicturePaths } from '../../lib/waypoints/noteTiles';
 import { RADIUS } from '../../theme/metrics';
 import { createThemedStyles, ThemeProvider } from '../../theme/theme';
@@ -68,9 +69,7 @@ export function NoteThumbnail({ note, size }: NoteThumbnailProps): ReactElement 
   const styles = useStyles();
   return (
     <View aria-hidden style={[styles.tile, { width: size, height: size }]}>
-      {(note.kind === 'photo' || note.kind === 'video') && (
-        <PictureTile key={note.id} note={note} size={size} />
-      )}
+      {hasPicture(note) && <PictureTile key={note.id} note={note} size={size} />}
       {note.kind === 'text' && <Icon name="format-quote-open" size={size * 0.5} color="primary" />}
       {note.kind === 'audio' && (
         <>

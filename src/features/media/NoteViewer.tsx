@@ -5,7 +5,7 @@ import { Gallery, type GalleryRefType, type VerticalPullOptions } from 'react-na
 
 import { translate } from '../../i18n/translate';
 import type { MediaNote } from '../../lib/model/mediaNote';
-import { isTimedNote } from '../../lib/movie/movieItems';
+import { hasPicture, isTimedNote } from '../../lib/waypoints/noteKinds';
 import type { WaypointEntry } from '../../lib/waypoints/waypointEntry';
 import { SPACE } from '../../theme/metrics';
 import { AppText } from '../../ui/AppText';
@@ -52,7 +52,7 @@ function NotePager({ trip, waypoints, notes, note, waypoint, onSelect }: NotePag
   const noteIndex = notes.indexOf(note);
   const isTimed = isTimedNote(note);
   const isOverflowing = isOverflowingById[note.id] === true;
-  const hasPicture = note.kind === 'photo' || note.kind === 'video';
+  const isPicture = hasPicture(note);
 
   useEffect(() => {
     if (isTimed) player.play();
@@ -69,7 +69,7 @@ function NotePager({ trip, waypoints, notes, note, waypoint, onSelect }: NotePag
   }
 
   function handleTap(): void {
-    if (hasPicture) setIsImmersive(!isImmersive);
+    if (isPicture) setIsImmersive(!isImmersive);
     else if (isOverflowing) setIsReading(true);
   }
 
@@ -122,14 +122,14 @@ function NotePager({ trip, waypoints, notes, note, waypoint, onSelect }: NotePag
             onVerticalPull={closeOnPull}
           />
         </View>
-        {!(isImmersive && hasPicture) && (
+        {!(isImmersive && isPicture) && (
           <>
-            <MediaEdge edge="top" hasScrim={hasPicture} onLayout={measureTopBar}>
+            <MediaEdge edge="top" hasScrim={isPicture} onLayout={measureTopBar}>
               <MediaTitleBar
                 title={translate('playback.notePosition', { number: noteIndex + 1, total: notes.length })}
               />
             </MediaEdge>
-            <MediaEdge edge="bottom" hasScrim={hasPicture} onLayout={measureBottomBar}>
+            <MediaEdge edge="bottom" hasScrim={isPicture} onLayout={measureBottomBar}>
               <ViewerControls
                 notes={notes}
                 noteIndex={noteIndex}

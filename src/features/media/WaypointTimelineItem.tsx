@@ -92,9 +92,9 @@ export const WaypointTimelineItem = memo(function WaypointTimelineItem({
 
   return (
     <View style={styles.row} testID="timeline.item">
-      {isSelected && <View style={styles.selection} />}
       {number > 1 && <View style={[styles.connector, styles.connectorAbove]} />}
       {!isLast && <View style={[styles.connector, styles.connectorBelow]} />}
+      {isSelected && <View style={styles.selection} />}
       <PressableSurface
         label={
           waypoint.title === ''
@@ -148,8 +148,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   connector: { position: 'absolute', left: MARKER_SIZE / 2 - 1, width: 2, backgroundColor: colors.border },
-  connectorAbove: { top: 2, height: MARKER_CENTER_Y },
-  connectorBelow: { top: MARKER_CENTER_Y, bottom: 2 },
+  connectorAbove: { top: 0, height: MARKER_CENTER_Y },
+  connectorBelow: { top: MARKER_CENTER_Y, bottom: 0 },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.md },
   marker: {
     width: MARKER_SIZE,

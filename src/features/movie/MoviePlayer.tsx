@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useScreenAwake } from '../../hooks/useScreenAwake';
 import { translate } from '../../i18n/translate';
+import { hasPicture } from '../../lib/waypoints/noteKinds';
 import { SPACE } from '../../theme/metrics';
 import { IconButton } from '../../ui/IconButton';
 import { useIsLandscape } from '../../ui/useIsLandscape';
@@ -40,7 +41,7 @@ export function MoviePlayer({ trip, waypoints }: TripMedia): ReactElement {
   const [isCastSheetOpen, setIsCastSheetOpen] = useState(false);
   // The last caption stays in place while the end card fades in over it.
   const item = session.items[itemIndex] ?? session.items.at(-1);
-  const hasScrim = isTvLayout && !hasEnded;
+  const hasScrim = isTvLayout && !hasEnded && item !== undefined && hasPicture(item.note);
   useScreenAwake('movie', isPlaying);
 
   function runCommand(type: TransportCommand): void {

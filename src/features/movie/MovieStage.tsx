@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import type { MediaNote } from '../../lib/model/mediaNote';
 import { listMountedIndexes } from '../../lib/movie/movieState';
+import { hasPicture } from '../../lib/waypoints/noteKinds';
 import type { MovieSession } from '../../store/playback/movieSession';
 import { MEDIA_BACKGROUND } from '../../theme/palettes';
 import { NoteCard, type CardClearance } from '../media/NoteCard';
@@ -70,7 +71,7 @@ const ItemContent = memo(function ItemContent({
   if (!item) return null;
   const { note, card } = item;
 
-  if (card || note.kind === 'audio') {
+  if (!hasPicture(note)) {
     return (
       <NoteCard clearance={clearance}>
         {card && <MovieTextCard card={card} />}

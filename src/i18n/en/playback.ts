@@ -62,7 +62,7 @@ export const playback = {
       airPlayHint: 'Sends only videos and sound. Photos, text and captions stay on the phone.',
     },
     android: {
-      intro: 'This phone’s cast settings would not open. You can still mirror the screen.',
+      intro: 'This phone’s cast settings would not open. Most phones can still mirror their screen.',
       openQuickSettings: 'Swipe down from the top and tap Screen Cast or Smart View.',
       chooseTelevision: 'Choose your television.',
     },

@@ -1,6 +1,7 @@
 import { sum } from 'd3-array';
 
 import type { MediaNote } from '../model/mediaNote';
+import { isTimedNote } from '../waypoints/noteKinds';
 import type { WaypointEntry } from '../waypoints/waypointEntry';
 import { splitIntoCards } from './textCards';
 
@@ -21,11 +22,6 @@ export interface MovieItem {
   durationMs: number;
   /** Null unless the note is text. */
   card: TextCard | null;
-}
-
-/** A video or a voice memo, which has its own player and ends by itself. */
-export function isTimedNote({ kind }: MediaNote): boolean {
-  return kind === 'video' || kind === 'audio';
 }
 
 function buildNoteItems(waypoint: WaypointEntry, note: MediaNote): MovieItem[] {

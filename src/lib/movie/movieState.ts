@@ -1,5 +1,6 @@
 import { clampValue } from '../math/clamp';
-import { isTimedNote, type MovieItem } from './movieItems';
+import { isTimedNote } from '../waypoints/noteKinds';
+import type { MovieItem } from './movieItems';
 
 /** Further into a video or a memo than this, `previous` restarts it. */
 const RESTART_THRESHOLD_MS = 3000;

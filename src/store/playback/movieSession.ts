@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { isTimedNote, type MovieItem } from '../../lib/movie/movieItems';
+import type { MovieItem } from '../../lib/movie/movieItems';
 import {
   getElapsedMs,
   INITIAL_MOVIE_STATE,
@@ -9,6 +9,7 @@ import {
   type MovieEvent,
   type MovieState,
 } from '../../lib/movie/movieState';
+import { isTimedNote } from '../../lib/waypoints/noteKinds';
 import type { CancelTimer } from '../../services/clock';
 import type { Services } from '../../services/services';
 import { createNotePlayer, type NotePlayer, type NotePlayerState } from './notePlayer';
