@@ -27,8 +27,8 @@ import { WaypointCaption } from './WaypointCaption';
 /** The current page and one on each side. */
 const MOUNTED_PAGE_COUNT = 3;
 const MAX_ZOOM = 5;
-/** A downward pull of this many dp closes the viewer. */
-const CLOSE_DISTANCE = 120;
+/** Downward pulls, in dp, that close the viewer. Under reduced motion the gallery reports no release. */
+const CLOSE_DISTANCE = { released: 100, held: 220 };
 
 interface NoteViewerProps extends TripMedia {
   noteId: string;
@@ -73,10 +73,10 @@ function NotePager({ trip, waypoints, notes, note, waypoint, onSelect }: NotePag
     else if (isOverflowing) setIsReading(true);
   }
 
-  // The gallery reports `released` on every frame while the page springs back.
+  // Runs on every frame of a pull, and while the page springs back.
   function closeOnPull({ translateY, released }: VerticalPullOptions): void {
     'worklet';
-    if (released && translateY > CLOSE_DISTANCE) scheduleOnRN(closeScreen);
+    if (translateY > (released ? CLOSE_DISTANCE.released : CLOSE_DISTANCE.held)) scheduleOnRN(closeScreen);
   }
 
   const renderPage = useCallback(
