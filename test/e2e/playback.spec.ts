@@ -15,6 +15,8 @@ import {
 
 const { photo, text, video, uprightPhoto, voiceMemo } = HARBOUR_NOTE_INDEXES;
 
+type Point = [x: number, y: number];
+
 interface MovieStep {
   content: string;
   caption: string;
@@ -40,11 +42,23 @@ function recordMovieSteps(page: Page) {
   });
 }
 
-async function dragPointer(page: Page, from: [number, number], to: [number, number]) {
-  await page.mouse.move(...from);
-  await page.mouse.down();
-  await page.mouse.move(...to, { steps: 60 });
-  await page.mouse.up();
+/** Stamps its events 8 ms apart, since gestures read their velocity, which a busy machine would make zero. */
+async function dragPointer(page: Page, [startX, startY]: Point, [endX, endY]: Point) {
+  const session = await page.context().newCDPSession(page);
+  const startTimeS = Date.now() / 1000;
+  const stepCount = 60;
+  const sendEvent = (type: 'mousePressed' | 'mouseMoved' | 'mouseReleased', step: number) =>
+    session.send('Input.dispatchMouseEvent', {
+      type,
+      button: 'left',
+      clickCount: 1,
+      x: startX + ((endX - startX) * step) / stepCount,
+      y: startY + ((endY - startY) * step) / stepCount,
+      timestamp: startTimeS + step * 0.008,
+    });
+  await sendEvent('mousePressed', 0);
+  for (let step = 1; step <= stepCount; step++) await sendEvent('mouseMoved', step);
+  await sendEvent('mouseReleased', stepCount);
 }
 
 async function getPhotoWidth(page: Page) {
