@@ -155,12 +155,20 @@ defineScreenState('holeshot-result-notes', {
   },
 });
 
-defineScreenState('holeshots-empty', { reachState: (page) => openTab(page, 'Holeshots') });
+defineScreenState('holeshots-empty', {
+  async reachState(page) {
+    await openTab(page, 'Holeshots');
+    await page.getByRole('heading', { name: 'No holeshots yet' }).waitFor();
+  },
+});
 
 defineScreenState('holeshots-list', {
   launch: SAMPLES,
   isMain: true,
-  reachState: (page) => openTab(page, 'Holeshots'),
+  async reachState(page) {
+    await openTab(page, 'Holeshots');
+    await expect(page.getByTestId('holeshots.row')).toHaveCount(6);
+  },
 });
 
 defineScreenState('holeshots-select', {

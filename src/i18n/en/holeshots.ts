@@ -68,7 +68,7 @@ export const holeshots = {
     notes: 'Notes',
     notesPlaceholder: 'Prop, load, trim, water…',
     editNotes: 'Edit Notes',
-    addNotes: 'Add Notes',
+    noNotes: 'No notes yet',
     useName: 'Use the name %{name}',
     discard: 'Discard',
     removeFailed: 'The run could not be removed. Try again.',

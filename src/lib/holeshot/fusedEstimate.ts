@@ -22,8 +22,8 @@ const MIN_IDLE_DURATION_S = 1;
 /** The fit has four unknowns. */
 const MIN_FIX_COUNT = 5;
 const APPROXIMATE_RESIDUAL_MPS = 0.3;
-/** Twice the noise of a poor receiver. Beyond it, the motion samples do not describe the boat. */
-const MAX_RESIDUAL_MPS = 1.5;
+/** More than the noise of a poor receiver. Beyond it, the motion samples do not describe the boat. */
+const MAX_RESIDUAL_MPS = 1;
 /** More than bow rise and waves together. */
 const MAX_TILT_RAD = degreesToRadians(35);
 

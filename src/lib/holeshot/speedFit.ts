@@ -115,7 +115,10 @@ export function fitSpeed(integratedSpeed: Series, fixes: readonly SpeedFix[], or
  * Engine vibration integrates to a random walk that the polynomial cannot follow. It shows as residuals of
  * one sign in a row, so this takes their local mean, shrunk toward 0 by the noise of the fixes.
  */
-export function smoothResiduals({ residuals, residualRmsMps }: SpeedFit): Series {
+export function smoothResiduals({
+  residuals,
+  residualRmsMps,
+}: Pick<SpeedFit, 'residuals' | 'residualRmsMps'>): Series {
   return createSeries(residuals, ({ tS: centerS }) => {
     const getWeight = ({ tS }: SpeedError): number =>
       Math.max(0, 1 - Math.abs(tS - centerS) / RESIDUAL_WINDOW_S);

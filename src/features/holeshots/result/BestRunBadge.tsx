@@ -11,8 +11,10 @@ import { useSavedHoleshots } from '../useHoleshots';
 export function BestRunBadge({ holeshot, isSaved }: { holeshot: Holeshot; isSaved: boolean }): ReactElement {
   const otherRuns = useSavedHoleshots().filter(({ id }) => id !== holeshot.id);
   const bestRun = findBestRun(otherRuns, holeshot.targetSpeedMps);
-  if (!bestRun)
-    return <Badge tone="info" icon="flag-checkered" label={translate('holeshots.result.first')} />;
+  if (!bestRun) {
+    const label = translate(isSaved ? 'holeshots.result.only' : 'holeshots.result.first');
+    return <Badge tone="info" icon="flag-checkered" label={label} />;
+  }
 
   const gapS = computeGapS(holeshot.durationS, bestRun.durationS);
   const gap = formatRunTime(Math.abs(gapS));

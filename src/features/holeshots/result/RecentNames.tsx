@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { translate } from '../../../i18n/translate';
 import { RADIUS, SPACE } from '../../../theme/metrics';
@@ -9,7 +9,7 @@ import { PressableSurface } from '../../../ui/PressableSurface';
 import { isDefaultRunName } from '../defaultRunName';
 import { useSavedHoleshots } from '../useHoleshots';
 
-const MAX_NAME_COUNT = 3;
+const MAX_NAME_COUNT = 5;
 
 /** The names last given to runs, so that a repeat with the same setup needs no typing. */
 export function RecentNames({ onSelect }: { onSelect: (name: string) => void }): ReactElement | null {
@@ -21,7 +21,13 @@ export function RecentNames({ onSelect }: { onSelect: (name: string) => void }):
   if (names.length === 0) return null;
 
   return (
-    <View style={styles.row}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.row}
+    >
       {names.map((name) => (
         <PressableSurface
           key={name}
@@ -34,14 +40,15 @@ export function RecentNames({ onSelect }: { onSelect: (name: string) => void }):
           </AppText>
         </PressableSurface>
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  scroller: { marginHorizontal: -SPACE.lg },
+  row: { paddingHorizontal: SPACE.lg, gap: SPACE.sm },
   chip: {
-    maxWidth: '100%',
+    maxWidth: 240,
     justifyContent: 'center',
     paddingHorizontal: SPACE.lg,
     borderRadius: RADIUS.pill,

@@ -44,8 +44,8 @@ export function ResultAnalysis({ holeshot, isSaved, children }: ResultAnalysisPr
       {run.status === 'failed' && <ChartLoadFailure onRetry={run.retry} />}
       {run.status === 'ready' && (
         <>
-          {milestones.length > 0 && <MilestoneCard milestones={milestones} />}
           <ResultCharts samples={run.value.samples} milestones={milestones} />
+          {milestones.length > 0 && <MilestoneCard milestones={milestones} />}
         </>
       )}
       <AppText variant="caption" color="mutedText">

@@ -4,24 +4,23 @@ import { useState, type ReactElement } from 'react';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { translate } from '../../../i18n/translate';
 import type { Holeshot } from '../../../lib/model/holeshot';
-import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { ButtonRow } from '../../../ui/ButtonRow';
-import { Card } from '../../../ui/Card';
 import { IconButton } from '../../../ui/IconButton';
 import { RenameSheet } from '../../../ui/NameForm';
 import { ScreenLayout } from '../../../ui/ScreenLayout';
 import { ExportButton } from '../../packages/ExportButton';
 import { useRemoveHoleshot } from '../useRemoveHoleshot';
+import { NotesCard } from './NotesCard';
 import { NotesSheet } from './NotesSheet';
 import { ResultAnalysis } from './ResultAnalysis';
 
 export function SavedResult({ holeshot }: { holeshot: Holeshot }): ReactElement {
-  const { holeshots, formatDate } = useRuntime();
+  const { holeshots } = useRuntime();
   const navigation = useNavigation();
   const [openSheet, setOpenSheet] = useState<'rename' | 'notes' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const { id, name, notes, startedAt, utcOffsetMinutes } = holeshot;
+  const { id, name } = holeshot;
   const deleteRun = useRemoveHoleshot(holeshot, 'delete', navigation.goBack);
 
   return (
@@ -37,19 +36,7 @@ export function SavedResult({ holeshot }: { holeshot: Holeshot }): ReactElement 
       }
     >
       <ResultAnalysis holeshot={holeshot} isSaved>
-        <Card>
-          <AppText variant="label" color="mutedText">
-            {formatDate(startedAt, utcOffsetMinutes, 'fullDate')} ·{' '}
-            {formatDate(startedAt, utcOffsetMinutes, 'time')}
-          </AppText>
-          {notes !== '' && <AppText>{notes}</AppText>}
-          <Button
-            label={translate(notes === '' ? 'holeshots.result.addNotes' : 'holeshots.result.editNotes')}
-            icon="note-edit-outline"
-            size="compact"
-            onPress={() => setOpenSheet('notes')}
-          />
-        </Card>
+        <NotesCard holeshot={holeshot} onEdit={() => setOpenSheet('notes')} />
       </ResultAnalysis>
       <ButtonRow>
         <ExportButton subject={{ type: 'holeshot', id }} />

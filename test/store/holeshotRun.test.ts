@@ -1,0 +1,277 @@
+import { range } from 'd3-array';
+
+import { createConstantThrust, type LaunchOptions } from '../../dev/simulator/launchModel';
+import {
+  armForLaunchLog,
+  deliverLaunchLog,
+  replayLaunchLog,
+  type LaunchLog,
+} from '../../dev/simulator/replayLaunch';
+import { relaunchHeadlessApp } from '../../dev/standIns/headlessApp';
+import { buildLaunchLog, LOG_START_MS } from '../support/launches';
+
+const NO_THRUST = () => 0;
+
+/** Arms a run on the log, and records each phase that it passes through. */
+async function armRun(options?: Partial<LaunchOptions>, editLog = (log: LaunchLog) => log) {
+  const log = editLog(buildLaunchLog(options));
+  const app = await armForLaunchLog(log);
+  const { holeshots } = app.runtime;
+  const phases = [holeshots.runState.getState().phase];
+  holeshots.runState.subscribe(({ phase }) => phase !== phases.at(-1) && phases.push(phase));
+  return {
+    app,
+    ...app.services,
+    ...app.runtime,
+    phases,
+    playUntil: (tS = Infinity) => deliverLaunchLog(app, log, LOG_START_MS + tS * 1000),
+    getState: holeshots.runState.getState,
+    getResult: () => holeshots.state.getState().records[0]?.holeshot,
+  };
+}
+
+const replaceSpeeds = (speedsByIndex: Record<number, number>) => (log: LaunchLog) => ({
+  ...log,
+  fixes: log.fixes.map((fix, index) => ({ ...fix, speedMps: speedsByIndex[index] ?? fix.speedMps })),
+});
+
+describe.each([
+  ['flat', 'fused'],
+  ['noSensor', 'gps'],
+] as const)('acceptance check 7 with mount %s', (mount, method) => {
+  describe.each([70, 50])('and a top speed of %d km/h', (topSpeedKmh) => {
+    test.each(range(0, 1000, 50))('0–50 takes 6.0 s when the fixes come at %d ms', async (phaseMs) => {
+      const thrustCurve = createConstantThrust(6, topSpeedKmh);
+      const result = await replayLaunchLog(buildLaunchLog({ thrustCurve, mount, fixPhaseS: phaseMs / 1000 }));
+      expect(result?.holeshot).toMatchObject({
+        endReason: 'target',
+        method,
+        durationS: expect.closeTo(6, 1),
+      });
+    });
+  });
+});
+
+test.each(['flat', 'upright', 'noSensor'] as const)(
+  'a minute of idling in chop starts nothing (%s)',
+  async (mount) => {
+    const run = await armRun({ thrustCurve: NO_THRUST, durationS: 60, waves: 1, speedNoiseMps: 0.4, mount });
+    await run.playUntil();
+    expect(run.phases).toEqual(['waitingForGps', 'ready']);
+  },
+);
+
+test('a run goes from armed to finished', async () => {
+  const run = await armRun();
+  await run.playUntil();
+  expect(run.phases).toEqual(['waitingForGps', 'ready', 'running', 'finishing', 'finished']);
+});
+
+test('a moving boat is not ready', async () => {
+  const run = await armRun({ idleS: -1, thrustCurve: createConstantThrust(2), fixPhaseS: 1 });
+  await run.playUntil();
+  expect(run.phases).toEqual(['waitingForGps', 'waitingForStop']);
+});
+
+test('the way to the starting line is not part of the run', async () => {
+  const run = await armRun({ idleS: 9 }, replaceSpeeds({ 0: 15, 1: 11, 2: 7, 3: 3 }));
+  await run.playUntil();
+  expect(run.getResult()?.durationS).toBeCloseTo(6, 1);
+});
+
+test('Ready stays through an idle fix above 3 km/h', async () => {
+  const run = await armRun({}, replaceSpeeds({ 3: 1.2 }));
+  await run.playUntil(4);
+  expect(run.getState().phase).toBe('ready');
+});
+
+test('Ready ends when the boat idles away', async () => {
+  const run = await armRun({ thrustCurve: createConstantThrust(40, 8), mount: 'noSensor' });
+  await run.playUntil();
+  expect(run.phases).toEqual(['waitingForGps', 'ready', 'waitingForStop']);
+});
+
+test('the motion sensor starts the timer before a lagging receiver shows the launch', async () => {
+  const run = await armRun({ lagS: 1.7 });
+  await run.playUntil(7.2);
+  expect(run.getState()).toMatchObject({
+    phase: 'running',
+    timerStartMs: expect.closeTo(LOG_START_MS + 6000, -2.5),
+  });
+});
+
+test('a start that GPS does not confirm goes back to Ready', async () => {
+  const { fixes } = buildLaunchLog({ thrustCurve: NO_THRUST });
+  const run = await armRun({ thrustCurve: createConstantThrust(6, 10) }, (log) => ({ ...log, fixes }));
+  await run.playUntil();
+  expect(run.phases).toEqual(['waitingForGps', 'ready', 'running', 'ready']);
+});
+
+test('a speed spike does not end the run', async () => {
+  const run = await armRun({}, replaceSpeeds({ 8: 16 }));
+  await run.playUntil();
+  expect(run.getResult()?.durationS).toBeCloseTo(6, 1);
+});
+
+test('a phone clock that is 3 s ahead of GPS time does not change the result', async () => {
+  const run = await armRun({ idleS: 9 }, (log) => ({
+    ...log,
+    fixes: log.fixes.map((fix) => ({ ...fix, timestampMs: fix.timestampMs - 3000 })),
+  }));
+  await run.playUntil();
+  expect(run.getResult()).toMatchObject({ method: 'fused', durationS: expect.closeTo(6, 1) });
+});
+
+test('Go starts the timer at once', async () => {
+  const run = await armRun();
+  await run.playUntil(3);
+  run.holeshots.startRun();
+  expect(run.getState()).toMatchObject({ phase: 'running', timerStartMs: LOG_START_MS + 3000 });
+});
+
+test('after Go, the result is timed from the launch', async () => {
+  const run = await armRun();
+  await run.playUntil(3);
+  run.holeshots.startRun();
+  await run.playUntil();
+  expect(run.getResult()?.durationS).toBeCloseTo(6, 1);
+});
+
+test('Go does nothing before Ready', async () => {
+  const run = await armRun();
+  run.holeshots.startRun();
+  expect(run.getState().phase).toBe('waitingForGps');
+});
+
+test('Stop keeps the run as far as it went', async () => {
+  const run = await armRun();
+  await run.playUntil(9.6);
+  run.holeshots.stopRun();
+  expect(run.getResult()).toMatchObject({
+    endReason: 'manual',
+    durationS: expect.closeTo(3.6, 1),
+    maxSpeedMps: expect.closeTo(30 / 3.6, 1),
+  });
+});
+
+test('Stop straight after Go gives no result', async () => {
+  const run = await armRun();
+  await run.playUntil(3);
+  run.holeshots.startRun();
+  run.holeshots.stopRun();
+  expect(run.getState()).toEqual({ phase: 'abandoned', reason: 'tooShort' });
+});
+
+test.each(['flat', 'noSensor'] as const)(
+  'a run that misses the target ends after 30 s (%s)',
+  async (mount) => {
+    const run = await armRun({ thrustCurve: createConstantThrust(6, 40), durationS: 42, mount });
+    await run.playUntil();
+    expect(run.getResult()).toMatchObject({ endReason: 'timeout', durationS: 30 });
+  },
+);
+
+test('a 30 mph target is timed to exactly 30 mph', async () => {
+  const run = await armRun();
+  await run.settings.updateSettings({ units: 'mph', defaultTargetKmh: 48 });
+  run.holeshots.armRun('Run 1');
+  await run.playUntil();
+  expect(run.getResult()?.milestones.at(-1)).toEqual({
+    speedMps: expect.closeTo(13.4112, 6),
+    tS: expect.closeTo(5.794, 1),
+  });
+});
+
+test('a result keeps the time of its launch and the UTC offset', async () => {
+  const run = await armRun({ mount: 'noSensor' });
+  run.clock.setUtcOffsetMinutes(660);
+  await run.playUntil();
+  expect(run.getResult()).toMatchObject({ startedAt: '2027-01-09T03:05:06.000Z', utcOffsetMinutes: 660 });
+});
+
+test('an unsaved result survives a kill', async () => {
+  const run = await armRun();
+  await run.playUntil();
+  const { runtime } = await relaunchHeadlessApp(run.app);
+  expect(runtime.holeshots.state.getState().records).toMatchObject([
+    { holeshot: run.getResult(), isSaved: false },
+  ]);
+});
+
+describe('an interruption', () => {
+  test('by GPS loss abandons the run without a result', async () => {
+    const run = await armRun();
+    await run.playUntil(9);
+    run.clock.advanceTime(3500);
+    expect([run.getState(), run.getResult()]).toEqual([{ phase: 'abandoned', reason: 'gpsLost' }, undefined]);
+  });
+
+  test('by backgrounding abandons the run without a result', async () => {
+    const run = await armRun();
+    await run.playUntil(9);
+    run.lifecycle.setVisibility('background');
+    expect([run.getState(), run.getResult()]).toEqual([
+      { phase: 'abandoned', reason: 'backgrounded' },
+      undefined,
+    ]);
+  });
+
+  test('by a system dialog does not abandon the run', async () => {
+    const run = await armRun();
+    await run.playUntil(9);
+    run.lifecycle.setVisibility('inactive');
+    expect(run.getState().phase).toBe('running');
+  });
+
+  test('of two fixes is bridged', async () => {
+    const run = await armRun({}, (log) => ({
+      ...log,
+      fixes: log.fixes.filter((_, index) => index !== 9 && index !== 10),
+    }));
+    await run.playUntil();
+    expect(run.getResult()?.durationS).toBeCloseTo(6, 1);
+  });
+
+  test('after the target keeps the result', async () => {
+    const run = await armRun();
+    await run.playUntil(12.6);
+    run.lifecycle.setVisibility('background');
+    expect(run.getResult()?.durationS).toBeCloseTo(6, 1);
+  });
+
+  test('before the start goes back to waiting for GPS', async () => {
+    const run = await armRun();
+    await run.playUntil(3);
+    run.clock.advanceTime(3500);
+    expect(run.getState().phase).toBe('waitingForGps');
+  });
+});
+
+describe('the recorder', () => {
+  test('refuses a trip while a run is armed', async () => {
+    const run = await armRun();
+    await expect(run.recording.startTrip()).rejects.toMatchObject({ code: 'recorderLocked' });
+  });
+
+  test('is released with the sensors when the run ends', async () => {
+    const run = await armRun();
+    await run.playUntil();
+    expect(run.location.getWatcherCount()).toBe(0);
+    await expect(run.recording.startTrip()).resolves.toEqual(expect.any(String));
+  });
+
+  test('refuses a run while a trip is recording', async () => {
+    const run = await armRun();
+    run.holeshots.cancelRun();
+    await run.recording.startTrip();
+    expect(() => run.holeshots.armRun('Run 1')).toThrow('tripOpen');
+  });
+
+  test('is offered once for resumption after a pause for a run', async () => {
+    const run = await armRun();
+    run.holeshots.cancelRun();
+    await run.recording.startTrip();
+    await run.holeshots.pauseTripForRun();
+    expect([run.holeshots.takeResumeOffer(), run.holeshots.takeResumeOffer()]).toEqual([true, false]);
+  });
+});
