@@ -86,6 +86,7 @@ test('a trip that was paused for the run is offered for resumption', async () =>
 
 test('an unsaved result keeps a new run from being armed', async () => {
   const { runtime } = await openRun((app) => app.runtime.holeshots.addUnsavedResult(buildHoleshot()));
+  await pressButton('Later');
   expect(runtime.holeshots.runState.getState().phase).toBe('idle');
 });
 
