@@ -2,7 +2,7 @@ import { convertLength } from '@turf/helpers';
 
 import { METERS_PER_DISTANCE_UNIT, type SpeedUnit } from '../lib/units/speed';
 
-export const MAX_SCALE_WIDTH = 120;
+const MAX_SCALE_WIDTH = 120;
 /** Below this, in the distance unit, the scale counts metres or feet. */
 const MIN_LONG_DISTANCE = 0.2;
 const METERS_PER_SHORT_UNIT = { meters: 1, feet: convertLength(1, 'feet', 'meters') };

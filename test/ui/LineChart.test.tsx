@@ -76,6 +76,24 @@ test('the y axis includes zero and negative values', () => {
   expect(createChartScales([series], WIDTH, HEIGHT).yScale.domain()).toEqual([-0.2, 0]);
 });
 
+test.each([
+  [0, 50, [0, 25, 50]],
+  [0, 42.2, [0, 15, 30, 45]],
+  [0, 39, [0, 20, 40]],
+  [-0.02, 0.36, [0, 0.2, 0.4]],
+  [-0.3, 0.3, [-0.3, -0.15, 0, 0.15, 0.3]],
+])('values from %d to %d have the ticks %j', (minY, maxY, expectedTicks) => {
+  const series = {
+    lines: [
+      [
+        { x: 0, y: minY },
+        { x: 1, y: maxY },
+      ],
+    ],
+  };
+  expect(createChartScales([series], WIDTH, HEIGHT).yTicks).toEqual(expectedTicks);
+});
+
 test('a series of zeros lies on the bottom axis', () => {
   const { yScale } = createChartScales([{ lines: [[{ x: 0, y: 0 }]] }], WIDTH, HEIGHT);
   expect(yScale(0)).toBe(HEIGHT - PLOT_MARGIN.bottom);

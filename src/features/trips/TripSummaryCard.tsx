@@ -9,10 +9,10 @@ import { SPACE } from '../../theme/metrics';
 import { AppText } from '../../ui/AppText';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
+import { useIsNarrow } from '../../ui/useIsNarrow';
 import { RouteThumbnail } from './RouteThumbnail';
 import { TripFigures } from './TripFigures';
 import { describeTripDate } from './tripText';
-import { useIsNarrow } from './useIsNarrow';
 
 const THUMBNAIL_SIZE = { regular: 84, narrow: 64 };
 

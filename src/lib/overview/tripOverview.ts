@@ -4,7 +4,7 @@ import { findSpeedExtremeIndexes } from './speedExtremes';
 import { applySpeedMedian } from './speedMedian';
 
 /** The map draws a point at most twice, so this keeps a route under 5,000 vertices. */
-export const MAX_ROUTE_POINT_COUNT = 2500;
+const MAX_ROUTE_POINT_COUNT = 2500;
 const MAX_INTERIM_POINT_COUNT = 2 * MAX_ROUTE_POINT_COUNT;
 const BLOCK_POINT_COUNT = 15_000;
 const MAX_THUMBNAIL_POINT_COUNT = 160;

@@ -9,7 +9,6 @@ import {
   buildLinePath,
   DASH_PATTERNS,
   PLOT_MARGIN,
-  Y_TICK_COUNT,
   type ChartScales,
   type ChartSeries,
 } from './chartGeometry';
@@ -35,15 +34,13 @@ interface ChartPlotProps extends ChartScales {
 
 /** The axes and lines. Memoized, so that scrubbing does not rebuild the paths. */
 export const ChartPlot = memo(function ChartPlot(props: ChartPlotProps): ReactElement {
-  const { series, xAxis, xScale, yScale, width, height } = props;
+  const { series, xAxis, xScale, yScale, yTicks, width, height } = props;
   const { colors } = useTheme();
 
   const [minX = 0, maxX = 0] = xScale.domain();
   const labelCount = (width - PLOT_MARGIN.left - PLOT_MARGIN.right) / X_LABEL_WIDTH;
   const xTicks =
     xAxis.selectTicks?.(minX, maxX, (maxX - minX) / labelCount) ?? xScale.ticks(Math.floor(labelCount));
-  const yTicks = yScale.ticks(Y_TICK_COUNT);
-  const formatYTick = yScale.tickFormat(Y_TICK_COUNT, '~f');
 
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -77,7 +74,7 @@ export const ChartPlot = memo(function ChartPlot(props: ChartPlotProps): ReactEl
       </Svg>
       {yTicks.map((tick) => (
         <View key={tick} style={[styles.yLabel, { top: yScale(tick) - LABEL_HEIGHT / 2 }]}>
-          <TickLabel text={formatYTick(tick)} />
+          <TickLabel text={String(tick).replace('-', '−')} />
         </View>
       ))}
       {xTicks.map((tick) => (

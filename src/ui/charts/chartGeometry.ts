@@ -1,4 +1,4 @@
-import { bisector, extent, least, max, min } from 'd3-array';
+import { bisector, extent, least, max, min, range } from 'd3-array';
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import { area, line } from 'd3-shape';
 
@@ -28,11 +28,29 @@ export interface ChartMarker extends ChartPoint {
 export interface ChartScales {
   xScale: ScaleLinear<number, number>;
   yScale: ScaleLinear<number, number>;
+  /** The last one is the top of the plot. */
+  yTicks: number[];
 }
 
 /** Around the plot, in dp. It holds the tick labels. */
 export const PLOT_MARGIN = { top: 10, right: 10, bottom: 24, left: 34 };
-export const Y_TICK_COUNT = 3;
+const MAX_Y_INTERVAL_COUNT = 4;
+/** Times a power of ten, largest first. */
+const Y_STEP_FACTORS = [10, 5, 2.5, 2, 1.5, 1];
+
+/** Returns round ticks from `minY` (0 or less) to just above `maxY`, with the step that wastes the least room. */
+function selectYTicks(minY: number, maxY: number): number[] {
+  const span = maxY - minY;
+  const magnitude = 10 ** Math.floor(Math.log10(span / MAX_Y_INTERVAL_COUNT));
+  const candidates = Y_STEP_FACTORS.map((factor) => factor * magnitude)
+    .filter((step) => step >= span / MAX_Y_INTERVAL_COUNT && step < span)
+    .map((step) =>
+      range(Math.ceil(minY / step), Math.ceil(maxY / step) + 1).map((index) =>
+        Number((index * step).toPrecision(6)),
+      ),
+    );
+  return least(candidates, (ticks) => ticks.at(-1)) ?? [0, maxY];
+}
 
 /** The y axis always includes zero and `minTopY`. A chart without extent on an axis gets an extent of 1. */
 export function createChartScales(
@@ -45,15 +63,16 @@ export function createChartScales(
   const [minX = 0, maxX = 0] = extent(points, ({ x }) => x);
   const minY = Math.min(0, min(points, ({ y }) => y) ?? 0);
   const maxY = Math.max(minTopY, max(points, ({ y }) => y) ?? 0);
+  const yTicks = selectYTicks(minY, maxY > minY ? maxY : 1);
   return {
+    yTicks,
     xScale: scaleLinear()
       .domain([minX, maxX > minX ? maxX : minX + 1])
       .range([PLOT_MARGIN.left, width - PLOT_MARGIN.right])
       .clamp(true),
     yScale: scaleLinear()
-      .domain([minY, maxY > minY ? maxY : 1])
+      .domain([minY, yTicks.at(-1) ?? maxY])
       .range([height - PLOT_MARGIN.bottom, PLOT_MARGIN.top])
-      .nice()
       .clamp(true),
   };
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { translate } from '../../../i18n/translate';
 import { Button } from '../../../ui/Button';
 import { ButtonRow } from '../../../ui/ButtonRow';
-import { useIsNarrow } from '../../trips/useIsNarrow';
+import { useIsNarrow } from '../../../ui/useIsNarrow';
 import { StartHoleshotButton } from '../StartHoleshotButton';
 import { useSavedRecords } from '../useHoleshots';
 import type { CompareSelection } from './useCompareSelection';
