@@ -3,13 +3,16 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Coordinates } from '../lib/geo/coordinates';
 import type { Bounds } from '../lib/geo/mercator';
+import { clampValue } from '../lib/math/clamp';
 import { centerOnPosition, fitBounds, measureDistanceFromCenter, type MapFrame } from './camera';
 import type { CameraMove, Viewport } from './mapSurfaceProps';
 
 const DEFAULT_FOLLOW_ZOOM = 13;
-/** The interval between fixes, so that the map glides without stopping. */
-const FOLLOW_DURATION_MS = 1000;
-const FIT_DURATION_MS = 400;
+/** The usual interval between fixes, so that the map glides without stopping. */
+const GLIDE_DURATION_MS = 1000;
+/** A glide trails the newest fix. Beyond this many dp, the route would show ahead of the boat's symbol. */
+const MAX_GLIDE_DISTANCE = 24;
+const MOVE_DURATION_MS = 400;
 /** A longer move jumps, instead of flashing through the tiles on its way. In dp. */
 const MAX_ANIMATED_DISTANCE = 1500;
 /** The viewport's state lags the renderer by up to this, so that the frames of a move cause no render. */
@@ -47,6 +50,7 @@ export function useMapCamera(subject: CameraSubject, frame: MapFrame): MapCamera
   const [camera, setCamera] = useState<CameraMove>({ ...viewport, durationMs: 0, easing: 'linear' });
   /** Null until the renderer has drawn. */
   const renderedViewportRef = useRef<Viewport | null>(null);
+  const lastMoveTimeRef = useRef(0);
 
   const isFollowing = subject !== null && 'lat' in subject;
   const { lat, lon } = target?.center ?? {};
@@ -56,13 +60,18 @@ export function useMapCamera(subject: CameraSubject, frame: MapFrame): MapCamera
     if (lat === undefined || lon === undefined || zoom === undefined) return;
     const center = { lat, lon };
     const rendered = renderedViewportRef.current;
-    if (isMotionReduced || !rendered || measureDistanceFromCenter(rendered, center) > MAX_ANIMATED_DISTANCE) {
+    const distance = rendered ? measureDistanceFromCenter(rendered, center) : Infinity;
+    const moveIntervalMs = Date.now() - lastMoveTimeRef.current;
+    lastMoveTimeRef.current = Date.now();
+
+    if (isMotionReduced || distance > MAX_ANIMATED_DISTANCE) {
       setCamera({ center, zoom, durationMs: 0, easing: 'linear' });
       setViewport({ center, zoom });
     } else if (isFollowing) {
-      setCamera({ center, zoom, durationMs: FOLLOW_DURATION_MS, easing: 'linear' });
+      const maxDurationMs = distance > MAX_GLIDE_DISTANCE ? MOVE_DURATION_MS : GLIDE_DURATION_MS;
+      setCamera({ center, zoom, durationMs: clampValue(moveIntervalMs, 0, maxDurationMs), easing: 'linear' });
     } else {
-      setCamera({ center, zoom, durationMs: FIT_DURATION_MS, easing: 'ease' });
+      setCamera({ center, zoom, durationMs: MOVE_DURATION_MS, easing: 'ease' });
     }
   }, [lat, lon, zoom, isFollowing, isMotionReduced]);
 

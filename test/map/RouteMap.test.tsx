@@ -36,15 +36,31 @@ async function renderMap(props: MapProps = {}) {
   act(() => getMapProps().onViewportChange(getMapProps().camera));
 }
 
-test('the camera glides after a followed boat', async () => {
+async function followBoat(boat: typeof BOAT, fixIntervalMs: number) {
+  const getTimeMs = jest.spyOn(Date, 'now').mockReturnValue(0);
   await renderMap();
-  screen.rerender(buildMap({ boat: MOVED_BOAT }));
-  expect(getMapProps().camera).toEqual({
+  getTimeMs.mockReturnValue(fixIntervalMs);
+  screen.rerender(buildMap({ boat }));
+  return getMapProps().camera;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('the camera glides after a followed boat', async () => {
+  expect(await followBoat(MOVED_BOAT, 1000)).toEqual({
     center: { lat: expect.closeTo(-33.8499, 9), lon: expect.closeTo(151.26, 9) },
     zoom: 13,
     durationMs: 1000,
     easing: 'linear',
   });
+});
+
+test('the glide keeps up with a 10 Hz receiver', async () => {
+  expect((await followBoat(MOVED_BOAT, 100)).durationMs).toBe(100);
+});
+
+test('the camera catches up quickly with a boat 500 m away', async () => {
+  expect((await followBoat({ ...BOAT, lat: -33.8455 }, 5000)).durationMs).toBe(400);
 });
 
 test('the camera jumps to the first fix', async () => {

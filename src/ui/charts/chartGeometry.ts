@@ -35,20 +35,23 @@ export interface ChartScales {
 /** Around the plot, in dp. It holds the tick labels. */
 export const PLOT_MARGIN = { top: 10, right: 10, bottom: 24, left: 34 };
 const MAX_Y_INTERVAL_COUNT = 4;
-/** Times a power of ten, largest first. */
-const Y_STEP_FACTORS = [10, 5, 2.5, 2, 1.5, 1];
+/** Times the power of ten below the span, largest first. */
+const Y_STEP_FACTORS = [5, 2.5, 2, 1.5, 1, 0.5, 0.25];
+
+/** Removes the rounding error of binary fractions. */
+const roundToDecimal = (value: number): number => Number(value.toPrecision(9));
 
 /** Returns round ticks from `minY` (0 or less) to just above `maxY`, with the step that wastes the least room. */
 function selectYTicks(minY: number, maxY: number): number[] {
   const span = maxY - minY;
-  const magnitude = 10 ** Math.floor(Math.log10(span / MAX_Y_INTERVAL_COUNT));
-  const candidates = Y_STEP_FACTORS.map((factor) => factor * magnitude)
+  const magnitude = 10 ** Math.floor(Math.log10(span));
+  const candidates = Y_STEP_FACTORS.map((factor) => roundToDecimal(factor * magnitude))
     .filter((step) => step >= span / MAX_Y_INTERVAL_COUNT && step < span)
-    .map((step) =>
-      range(Math.ceil(minY / step), Math.ceil(maxY / step) + 1).map((index) =>
-        Number((index * step).toPrecision(6)),
-      ),
-    );
+    .map((step) => {
+      const firstIndex = Math.ceil(roundToDecimal(minY / step));
+      const lastIndex = Math.ceil(roundToDecimal(maxY / step));
+      return range(firstIndex, lastIndex + 1).map((index) => roundToDecimal(index * step));
+    });
   return least(candidates, (ticks) => ticks.at(-1)) ?? [0, maxY];
 }
 
