@@ -1,0 +1,54 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { driveBoat } from '../../support/fixes';
+import { launchNativeApp, pressButton, renderApp } from '../../support/renderApp';
+import { silenceErrorLog } from '../../support/waypointApp';
+
+silenceErrorLog();
+
+async function renderRecording(fixCount: number) {
+  const app = await launchNativeApp();
+  const tripId = await app.runtime.recording.startTrip();
+  await driveBoat(app, { count: fixCount });
+  await renderApp(app, 'TripRecording');
+  return { ...app, tripId };
+}
+
+test('a double tap on Add Waypoint adds one waypoint and opens its sheet', async () => {
+  const { runtime, tripId } = await renderRecording(5);
+  const button = screen.getByRole('button', { name: 'Add Waypoint' });
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await screen.findByTestId('waypoint.sheet');
+  expect(await runtime.waypoints.loadWaypoints(tripId)).toHaveLength(1);
+});
+
+test('Add Waypoint without a fix says so', async () => {
+  await renderRecording(0);
+  await pressButton('Add Waypoint');
+  expect(await screen.findByText(/No GPS position yet/)).toBeOnTheScreen();
+});
+
+test('the Photo button confirms the photo without opening the sheet', async () => {
+  const { services } = await renderRecording(5);
+  services.mediaPicker.setNextResult([{ kind: 'photo' }]);
+  await pressButton('Photo');
+  await screen.findByText('Photo saved at a new waypoint.');
+  expect(screen.queryByTestId('waypoint.sheet')).toBeNull();
+});
+
+test('the Photo button opens the sheet when the photo is not saved', async () => {
+  const { services } = await renderRecording(5);
+  services.mediaPicker.setNextResult([{ kind: 'photo' }]);
+  services.faults.setPlan((_index, key) => (key.includes('/notes/') ? 'reject' : null));
+  await pressButton('Photo');
+  expect(await screen.findByText('Photo not saved')).toBeOnTheScreen();
+});
+
+test('the Photo button links to Settings when the camera is denied', async () => {
+  const { services } = await renderRecording(5);
+  services.captureAccess.setAccess('camera', 'denied');
+  await pressButton('Photo');
+  await pressButton('Settings');
+  expect(services.systemLog.settingsOpenCount).toBe(1);
+});
