@@ -8,10 +8,12 @@ import { translate } from '../i18n/translate';
 import type { RouteProps } from '../navigation/routes';
 import { ScreenLayout } from '../ui/ScreenLayout';
 import { StatusPanel } from '../ui/StatusPanel';
+import { useIsLandscape } from '../ui/useIsLandscape';
 
 export function EditWaypointsScreen({ navigation, route }: RouteProps<'EditWaypoints'>): ReactElement {
   const trip = useTrip(route.params.tripId);
   const { openSheet, sheet } = useWaypointSheet();
+  const isLandscape = useIsLandscape();
   const layoutProps = { title: translate('capture.edit.title'), onBack: navigation.goBack };
 
   if (trip?.origin !== 'own') {
@@ -30,11 +32,15 @@ export function EditWaypointsScreen({ navigation, route }: RouteProps<'EditWaypo
     );
   }
 
+  const addButton = (
+    <AddWaypointButton trip={trip} size={isLandscape ? 'compact' : 'regular'} onAdded={openSheet} />
+  );
   return (
     <ScreenLayout
       {...layoutProps}
       isScrollable={false}
-      footer={<AddWaypointButton trip={trip} onAdded={openSheet} />}
+      headerAction={isLandscape && addButton}
+      footer={!isLandscape && addButton}
     >
       <WaypointList trip={trip} onOpen={openSheet} />
       {sheet}

@@ -11,6 +11,7 @@ import {
   holdToRecord,
   lockVoiceMemo,
   NOTED_TRIP,
+  pressSheetButton,
   recordNotedTrip,
   shootSample,
   waitForNoteCount,
@@ -53,11 +54,11 @@ test('a voice memo and a video are recorded and play', async ({ page }) => {
   await holdToRecord(page, getSheetButton(page, 'Voice Memo'), 3);
   await page.mouse.up();
   await waitForNoteCount(page, 1);
-  await getSheetButton(page, 'Play voice memo').click();
+  await pressSheetButton(page, 'Play voice memo');
   await expect(getWaypointSheet(page).getByText(/Voice memo · 0:0[1-9] \//)).toBeVisible();
 
   await attachFromCamera(page, 'Video', 'Wake clip');
-  await getSheetButton(page, 'View Video, 0:06').click();
+  await pressSheetButton(page, 'View Video, 0:06');
   await waitUntilVideoPlays(page);
   await pressButton(page, 'Close');
   await waitForNoteCount(page, 2);
@@ -67,7 +68,7 @@ test('sliding up keeps a voice memo recording after the release', async ({ page 
   await openNewWaypoint(page);
   await lockVoiceMemo(page, 0.5);
   await expect(page.getByTestId('voiceMemo.elapsed')).not.toHaveText(/0:0[01]/);
-  await getSheetButton(page, 'Stop and save').click();
+  await pressSheetButton(page, 'Stop and save');
   await waitForNoteCount(page, 1);
 });
 
@@ -76,7 +77,7 @@ test('a local photo is stored as a JPEG of at most 2,560 px', async ({ page }) =
   const dataUri = await page.evaluate(() =>
     Object.assign(document.createElement('canvas'), { width: 3000, height: 600 }).toDataURL('image/png'),
   );
-  await getSheetButton(page, 'From library').click();
+  await pressSheetButton(page, 'From library');
   await page.locator('[data-stand-in] input[type=file]').setInputFiles({
     name: 'panorama.png',
     mimeType: 'image/png',

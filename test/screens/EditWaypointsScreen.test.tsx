@@ -72,7 +72,7 @@ test('notes are reordered in the sheet', async () => {
     await addTextNote(launchedApp, 'First');
     await addTextNote(launchedApp, 'Second');
   });
-  await pressButton('Reorder Notes');
+  await pressButton('Reorder');
   await pressButton('Move Text, Second up');
   await waitFor(async () =>
     expect((await listNotes(app)).map(({ text }) => text)).toEqual(['Second', 'First']),

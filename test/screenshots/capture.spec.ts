@@ -10,8 +10,10 @@ import {
   getSheetButton,
   holdToRecord,
   lockVoiceMemo,
+  pressSheetButton,
   shootSample,
   waitForNoteCount,
+  waitForSheetAtRest,
   writeDraft,
 } from '../support/previewCapture';
 import { startTripInPreview } from '../support/previewRecording';
@@ -67,7 +69,7 @@ async function modelOpenKeyboard(page: Page) {
   await page.setViewportSize({ width, height: Math.round(height * (1 - fraction)) });
 }
 
-defineNewWaypointState('new', { isMain: true, reachState: (page) => getSheetButton(page, 'Done').hover() });
+defineNewWaypointState('new', { isMain: true, reachState: (page) => waitForSheetAtRest(page) });
 
 defineSavedWaypointState('notes', {
   isMain: true,
@@ -80,15 +82,15 @@ defineSavedWaypointState('notes', {
 defineSavedWaypointState('undo-and-draft', {
   async reachState(page) {
     await writeDraft(page, 'Wind picked up from the');
-    await getSheetButton(page, 'Back').click();
-    await getSheetButton(page, 'Delete Photo').click();
+    await pressSheetButton(page, 'Keep Draft');
+    await pressSheetButton(page, 'Delete Photo');
     await getSheetButton(page, 'Undo').waitFor();
   },
 });
 
 defineSavedWaypointState('reorder', {
   isMain: true,
-  reachState: (page) => getSheetButton(page, 'Reorder Notes').click(),
+  reachState: (page) => pressSheetButton(page, 'Reorder'),
 });
 
 defineNewWaypointState('text-keyboard', {
@@ -111,8 +113,8 @@ defineNewWaypointState('title-keyboard', {
 defineNewWaypointState('voice-hint', {
   isMain: true,
   async reachState(page) {
-    await getSheetButton(page, 'Voice Memo').click();
-    await getSheetButton(page, 'Record voice memo').click();
+    await pressSheetButton(page, 'Voice Memo');
+    await pressSheetButton(page, 'Record voice memo');
     await page.getByText('Keep holding the button').waitFor();
   },
 });
@@ -148,7 +150,7 @@ defineNewWaypointState('video-too-long', {
 
 defineNewWaypointState('phone-full', {
   async reachState(page) {
-    await getSheetButton(page, 'Photo').click();
+    await pressSheetButton(page, 'Photo');
     await page.getByRole('dialog', { name: 'Camera' }).waitFor();
     // Leaves room for the camera's file, but not for the encoded photo.
     await page.evaluate(() => {
@@ -163,7 +165,7 @@ defineNewWaypointState('phone-full', {
 
 defineNewWaypointState('not-recovered', {
   async reachState(page) {
-    await getSheetButton(page, 'Photo').click();
+    await pressSheetButton(page, 'Photo');
     await page.getByRole('dialog', { name: 'Camera' }).waitFor();
     await relaunchApp(page);
     await page.getByText('could not be recovered').waitFor();

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { openApp, pressButton } from './preview';
 import { startTripInPreview, waitForPointCount } from './previewRecording';
@@ -9,6 +9,24 @@ export function getSheetButton(page: Page, name: string | RegExp) {
   return getWaypointSheet(page).getByRole('button', { name, exact: true });
 }
 
+/** Playwright scrolls a moving target into view, which would shift the sheet's clipped container. */
+export async function waitForSheetAtRest(page: Page) {
+  const sheet = getWaypointSheet(page);
+  let previousY: number | undefined;
+  async function isAtRest() {
+    const y = (await sheet.boundingBox())?.y;
+    const isUnmoved = y === previousY && y !== undefined && y < page.viewportSize()!.height;
+    previousY = y;
+    return isUnmoved;
+  }
+  await expect.poll(isAtRest, { intervals: [200] }).toBe(true);
+}
+
+export async function pressSheetButton(page: Page, name: string | RegExp) {
+  await waitForSheetAtRest(page);
+  await getSheetButton(page, name).click();
+}
+
 export async function waitForNoteCount(page: Page, count: number) {
   const name = count === 1 ? '1 note' : `${count} notes`;
   await getWaypointSheet(page).getByRole('heading', { name, exact: true }).waitFor();
@@ -16,11 +34,11 @@ export async function waitForNoteCount(page: Page, count: number) {
 
 export async function addWaypoint(page: Page) {
   await pressButton(page, 'Add Waypoint');
-  await getWaypointSheet(page).waitFor();
+  await waitForSheetAtRest(page);
 }
 
 export async function closeWaypointSheet(page: Page) {
-  await getSheetButton(page, 'Done').click();
+  await pressSheetButton(page, 'Done');
   await getWaypointSheet(page).waitFor({ state: 'detached' });
 }
 
@@ -33,25 +51,25 @@ export async function shootSample(page: Page, sampleTitle: string) {
 }
 
 export async function attachFromCamera(page: Page, tile: 'Photo' | 'Video', sampleTitle: string) {
-  await getSheetButton(page, tile).click();
+  await pressSheetButton(page, tile);
   await shootSample(page, sampleTitle);
 }
 
 export async function attachFromLibrary(page: Page, sampleTitles: string[]) {
-  await getSheetButton(page, 'From library').click();
+  await pressSheetButton(page, 'From library');
   for (const name of [...sampleTitles, 'Add']) {
     await page.getByRole('dialog', { name: 'Library' }).getByRole('button', { name, exact: true }).click();
   }
 }
 
 export async function writeDraft(page: Page, text: string) {
-  await getSheetButton(page, 'Text').click();
+  await pressSheetButton(page, 'Text');
   await page.getByLabel('Text note', { exact: true }).fill(text);
 }
 
 export async function attachText(page: Page, text: string) {
   await writeDraft(page, text);
-  await getSheetButton(page, 'Save Note').click();
+  await pressSheetButton(page, 'Save Note');
 }
 
 /** Holds `control` down until `durationS` are recorded, and returns where the pointer is. */

@@ -9,10 +9,11 @@ import { AddWaypointSheet } from './AddWaypointSheet';
 
 interface AddWaypointButtonProps {
   trip: Trip;
+  size: 'compact' | 'regular';
   onAdded: (ref: WaypointRef) => void;
 }
 
-export function AddWaypointButton({ trip, onAdded }: AddWaypointButtonProps): ReactElement | null {
+export function AddWaypointButton({ trip, size, onAdded }: AddWaypointButtonProps): ReactElement | null {
   const { status, waypoints } = useTripWaypoints(trip.id);
   const [isSheetMounted, setIsSheetMounted] = useState(false);
   if (status !== 'ready') return null;
@@ -28,6 +29,7 @@ export function AddWaypointButton({ trip, onAdded }: AddWaypointButtonProps): Re
         label={translate('capture.edit.add')}
         icon="map-marker-plus"
         variant="primary"
+        size={size}
         onPress={() => setIsSheetMounted(true)}
       />
       {isSheetMounted && <AddWaypointSheet trip={trip} waypoints={waypoints} onClosed={finishAdding} />}

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTripOverview } from '../../hooks/useTripOverview';
@@ -7,8 +8,10 @@ import type { Trip } from '../../lib/model/trip';
 import type { RoutePoint } from '../../lib/overview/routePoint';
 import type { WaypointEntry } from '../../lib/waypoints/waypointEntry';
 import type { WaypointRef } from '../../store/waypoints/waypointEditor';
+import { CONTROL_HEIGHT, SPACE } from '../../theme/metrics';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
+import { RouteThumbnail } from '../trips/RouteThumbnail';
 import { TripSpeedChart } from '../trips/TripSpeedChart';
 import { useWaypointFailure } from './useWaypointFailure';
 
@@ -55,14 +58,23 @@ export function AddWaypointSheet({ trip, waypoints, onClosed }: AddWaypointSheet
         cursor={cursor}
         onCursorChange={setChosenPoint}
       />
-      <Button
-        label={translate('capture.edit.addHere')}
-        icon="map-marker-plus"
-        variant="primary"
-        isDisabled={cursor === null}
-        isBusy={isAdding}
-        onPress={addWaypoint}
-      />
+      <View style={styles.footer}>
+        <RouteThumbnail tripId={trip.id} size={CONTROL_HEIGHT.mainAction} marker={cursor ?? undefined} />
+        <Button
+          label={translate('capture.edit.addHere')}
+          variant="primary"
+          size="large"
+          isDisabled={cursor === null}
+          isBusy={isAdding}
+          onPress={addWaypoint}
+          style={styles.button}
+        />
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', gap: SPACE.md },
+  button: { flex: 1 },
+});

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { translate } from '../../i18n/translate';
 import type { PickedKind } from '../../services/mediaPicker';
@@ -10,9 +10,7 @@ import { AppText } from '../../ui/AppText';
 import { Icon, type IconName } from '../../ui/Icon';
 import { PressableSurface } from '../../ui/PressableSurface';
 import { HoldSurface, type HoldHandlers } from './HoldSurface';
-
-/** Below this width, in dp at the default font size, four labels do not fit in one row. */
-const MIN_SINGLE_ROW_WIDTH = 280;
+import { useIsTextCrowded } from './useIsTextCrowded';
 
 interface AttachmentTilesProps {
   access: AccessState;
@@ -41,8 +39,7 @@ function TileContent({ icon, label }: TileContentProps): ReactElement {
 
 function useTileStyle(): StyleProp<ViewStyle> {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  return [styles.tile, width / fontScale < MIN_SINGLE_ROW_WIDTH ? styles.halfRowTile : styles.quarterRowTile];
+  return [styles.tile, useIsTextCrowded() ? styles.halfRowTile : styles.quarterRowTile];
 }
 
 function Tile({
@@ -100,11 +97,9 @@ const useStyles = createThemedStyles((colors) => ({
   collapsed: { position: 'absolute', left: 0, right: 0, height: 0, overflow: 'hidden' },
   tile: {
     flexGrow: 1,
-    minHeight: 76,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 2,
-    paddingVertical: SPACE.xs,
+    paddingVertical: SPACE.md,
     borderRadius: RADIUS.control,
     backgroundColor: colors.tint,
   },

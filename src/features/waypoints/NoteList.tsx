@@ -52,7 +52,14 @@ export function NoteList({
     const openNote = (): void =>
       text === null ? onViewNote(id) : onEditText(draft ?? { id, waypointId, text });
     return (
-      <NoteRow key={id} trip={trip} note={note} hasDraft={draft !== undefined} onOpen={openNote}>
+      <NoteRow
+        key={id}
+        trip={trip}
+        note={note}
+        hasDraft={draft !== undefined}
+        isNarrow={isReordering}
+        onOpen={openNote}
+      >
         {isReordering ? (
           <MoveButtons
             name={name}

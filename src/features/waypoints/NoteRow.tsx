@@ -22,28 +22,36 @@ interface NoteRowProps {
   trip: Trip;
   note: MediaNote;
   hasDraft: boolean;
+  /** The row then has no room for a voice memo's player. */
+  isNarrow: boolean;
   onOpen: () => void;
   /** The row's buttons. */
   children: ReactNode;
 }
 
-export function NoteRow({ trip, note, hasDraft, onOpen, children }: NoteRowProps): ReactElement {
+export function NoteRow({ trip, note, hasDraft, isNarrow, onOpen, children }: NoteRowProps): ReactElement {
   const styles = useNoteRowStyles();
   const { formatDate } = useRuntime();
   const isText = note.kind === 'text';
 
+  /** A note that joined the trip on another day shows its date. */
+  function formatCreationTime(): string {
+    const formatDay = (instant: string): string => formatDate(instant, trip.utcOffsetMinutes, 'dayMonth');
+    const day = formatDay(note.createdAt);
+    return day === formatDay(trip.startedAt)
+      ? formatDate(note.createdAt, trip.utcOffsetMinutes, 'time')
+      : day;
+  }
+
   function formatCaption(): string {
     if (isText) return translate(hasDraft ? 'capture.note.unsavedChanges' : 'capture.note.editableText');
-    const detail =
-      note.durationS === null
-        ? formatDate(note.createdAt, trip.utcOffsetMinutes, 'time')
-        : formatMediaDuration(note.durationS);
+    const detail = note.durationS === null ? formatCreationTime() : formatMediaDuration(note.durationS);
     return `${detail} · ${formatFileSize(note.sizeBytes)}`;
   }
 
   return (
     <View style={styles.row} testID="note.row">
-      {note.kind === 'audio' ? (
+      {note.kind === 'audio' && !isNarrow ? (
         <VoiceMemoPlayer note={note} />
       ) : (
         <PressableSurface

@@ -24,6 +24,7 @@ export function TextNoteEditor({ tripId, initialDraft, onClose }: TextNoteEditor
   );
   const [error, setError] = useState<string | null>(null);
   const [isSaving, setIsSaving] = useState(false);
+  const isChanged = text.trim() !== '' && text !== initialDraft.text;
 
   function submitNote(): void {
     if (text.trim() === '') return setError(translate('capture.text.required'));
@@ -39,6 +40,7 @@ export function TextNoteEditor({ tripId, initialDraft, onClose }: TextNoteEditor
     <>
       <TextField
         label={translate('capture.text.label')}
+        isLabelHidden
         placeholder={translate('capture.text.placeholder')}
         value={text}
         onChangeText={(nextText) => {
@@ -51,7 +53,7 @@ export function TextNoteEditor({ tripId, initialDraft, onClose }: TextNoteEditor
         autoFocus
       />
       <ButtonRow>
-        <Button label={translate('common.back')} onPress={onClose} />
+        <Button label={translate(isChanged ? 'capture.text.keepDraft' : 'common.cancel')} onPress={onClose} />
         <Button
           label={translate('capture.text.save')}
           variant="primary"

@@ -11,9 +11,8 @@ import { RADIUS, SPACE } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { AppText } from '../../ui/AppText';
 import { Badge } from '../../ui/Badge';
-import { Button } from '../../ui/Button';
-import { ButtonRow } from '../../ui/ButtonRow';
-import { Icon } from '../../ui/Icon';
+import { Icon, type IconName } from '../../ui/Icon';
+import { PressableSurface } from '../../ui/PressableSurface';
 import { useIsLandscape } from '../../ui/useIsLandscape';
 import { Waveform } from '../media/Waveform';
 import { HoldSurface } from './HoldSurface';
@@ -89,27 +88,64 @@ function Halo({ isActive }: { isActive: boolean }): ReactElement {
   return <View style={[styles.halo, isActive && styles.activeHalo, { transform: [{ scale }] }]} />;
 }
 
-function RecordButton({ mode, control }: Omit<VoiceMemoPanelProps, 'isCompact'>): ReactElement {
+interface SideActionProps {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+}
+
+function SideAction({ label, icon, onPress }: SideActionProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <PressableSurface label={label} onPress={onPress} style={styles.sideAction}>
+      <View style={styles.sideIcon}>
+        <Icon name={icon} />
+      </View>
+      <AppText variant="tab" color="mutedText" isCentered maxFontSizeMultiplier={1.1}>
+        {label}
+      </AppText>
+    </PressableSurface>
+  );
+}
+
+/** The row keeps its height in every mode, so that the button stays under the finger. */
+function ControlRow({ mode, control }: Omit<VoiceMemoPanelProps, 'isCompact'>): ReactElement {
   const styles = useStyles();
   const isActive = isActiveMode(mode);
 
   return (
-    <View style={styles.buttonFrame}>
-      <Halo isActive={isActive} />
-      <HoldSurface
-        label={translate(isActive ? 'capture.voice.stop' : 'capture.voice.record')}
-        handlers={control.handlers}
-        style={[styles.button, isActive && styles.activeButton]}
-        testID="voiceMemo.button"
-      >
-        <Icon name={mode === 'locked' ? 'stop' : 'microphone'} size={52} color="onFill" />
-      </HoldSurface>
-      {mode === 'holding' && (
-        <View style={styles.lockCue}>
-          <Icon name="lock-open-outline" size={20} color="mutedText" />
-          <Icon name="chevron-up" size={20} color="mutedText" />
-        </View>
-      )}
+    <View style={styles.controls}>
+      <View style={styles.side}>
+        {!isActive && (
+          <SideAction label={translate('common.cancel')} icon="close" onPress={control.closePanel} />
+        )}
+      </View>
+      <View style={styles.buttonFrame}>
+        <Halo isActive={isActive} />
+        <HoldSurface
+          label={translate(isActive ? 'capture.voice.stop' : 'capture.voice.record')}
+          handlers={control.handlers}
+          style={[styles.button, isActive && styles.activeButton]}
+          testID="voiceMemo.button"
+        >
+          <Icon name={mode === 'locked' ? 'stop' : 'microphone'} size={52} color="onFill" />
+        </HoldSurface>
+      </View>
+      <View style={styles.side}>
+        {!isActive && (
+          <SideAction
+            label={translate('capture.voice.handsFree')}
+            icon="lock-outline"
+            onPress={control.handlers.onActivate}
+          />
+        )}
+        {mode === 'holding' && (
+          <View style={styles.lockCue}>
+            <Icon name="lock-open-outline" size={20} color="mutedText" />
+            <Icon name="chevron-up" size={20} color="mutedText" />
+          </View>
+        )}
+      </View>
     </View>
   );
 }
@@ -117,43 +153,30 @@ function RecordButton({ mode, control }: Omit<VoiceMemoPanelProps, 'isCompact'>)
 export function VoiceMemoPanel({ mode, control, isCompact }: VoiceMemoPanelProps): ReactElement {
   const styles = useStyles();
   const isLandscape = useIsLandscape();
-  const isActive = isActiveMode(mode);
   const hint = translate(`capture.voice.hint.${mode}`);
-  const gap = isCompact ? SPACE.xs : SPACE.md;
+  const gap = isCompact ? SPACE.sm : SPACE.lg;
+  const groupStyle = [styles.group, isLandscape && styles.column, { gap }];
 
   useEffect(() => {
     if (mode === 'tooShort') AccessibilityInfo.announceForAccessibility(hint);
   }, [mode, hint]);
 
   return (
-    <View style={[styles.panel, isCompact && styles.compactPanel, { gap }]}>
-      <View style={[isLandscape && styles.columns, { gap }]}>
-        <View style={[styles.group, isLandscape && styles.column, { gap }]}>
-          <StatusBadge mode={mode} />
-          <Timer />
-          <LiveWaveform height={isCompact ? 36 : 64} />
-        </View>
-        <View style={[styles.group, isLandscape && styles.column, { gap }]}>
-          <RecordButton mode={mode} control={control} />
-          <AppText
-            variant={mode === 'tooShort' ? 'captionStrong' : 'caption'}
-            color={mode === 'tooShort' ? 'fair' : 'mutedText'}
-            isCentered
-          >
-            {hint}
-          </AppText>
-        </View>
+    <View style={[styles.panel, isLandscape && styles.columns, { gap }]}>
+      <View style={groupStyle}>
+        <StatusBadge mode={mode} />
+        <Timer />
+        <LiveWaveform height={isCompact ? 44 : 68} />
       </View>
-      {/* Keeps its space while recording, so that the button stays under the finger. */}
-      <View aria-hidden={isActive} style={isActive && styles.invisible}>
-        <ButtonRow>
-          <Button label={translate('common.back')} size="compact" onPress={control.closePanel} />
-          <Button
-            label={translate('capture.voice.recordHandsFree')}
-            size="compact"
-            onPress={control.handlers.onActivate}
-          />
-        </ButtonRow>
+      <View style={groupStyle}>
+        <ControlRow mode={mode} control={control} />
+        <AppText
+          variant={isCompact ? 'caption' : 'body'}
+          color={mode === 'tooShort' ? 'fair' : 'mutedText'}
+          isCentered
+        >
+          {hint}
+        </AppText>
       </View>
     </View>
   );
@@ -161,13 +184,13 @@ export function VoiceMemoPanel({ mode, control, isCompact }: VoiceMemoPanelProps
 
 const useStyles = createThemedStyles((colors) => ({
   panel: {
-    padding: SPACE.lg,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.lg,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: RADIUS.card,
     backgroundColor: colors.background,
   },
-  compactPanel: { padding: SPACE.sm },
   columns: { flexDirection: 'row', alignItems: 'center' },
   column: { flex: 1 },
   group: { alignItems: 'center' },
@@ -190,13 +213,16 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.primary,
   },
   activeButton: { backgroundColor: colors.poor },
-  lockCue: {
-    position: 'absolute',
-    left: HALO_SIZE + SPACE.lg,
-    padding: SPACE.sm,
+  controls: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center' },
+  side: { flex: 1, alignItems: 'center' },
+  // The padding balances the label, so that the icon is level with the record button.
+  sideAction: { alignItems: 'center', gap: SPACE.xs, paddingTop: 20 },
+  sideIcon: {
+    padding: SPACE.md,
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: RADIUS.pill,
+    backgroundColor: colors.surface,
   },
-  invisible: { opacity: 0, pointerEvents: 'none' },
+  lockCue: { padding: SPACE.sm, borderRadius: RADIUS.pill, backgroundColor: colors.tint },
 }));

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../../hooks/useRuntime';
@@ -74,7 +74,7 @@ export const WaypointCard = memo(function WaypointCard(props: WaypointCardProps)
         </View>
       </PressableSurface>
       <View style={styles.footer}>
-        <View style={styles.thumbnails}>
+        <Pressable aria-hidden accessible={false} onPress={() => onOpen(ref)} style={styles.thumbnails}>
           {notes.slice(0, MAX_THUMBNAIL_COUNT).map((note) => (
             <NoteThumbnail key={note.id} note={note} size={THUMBNAIL_SIZE} />
           ))}
@@ -83,7 +83,7 @@ export const WaypointCard = memo(function WaypointCard(props: WaypointCardProps)
               {translate('capture.sheet.noNotes')}
             </AppText>
           )}
-        </View>
+        </Pressable>
         <MoveButtons
           name={name}
           position={number}

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useRuntime } from '../../hooks/useRuntime';
 import { translate } from '../../i18n/translate';
@@ -9,15 +9,15 @@ import type { TextDraft } from '../../lib/waypoints/textDraft';
 import type { WaypointEntry } from '../../lib/waypoints/waypointEntry';
 import type { AttachmentOutcome } from '../../store/waypoints/attachmentQueue';
 import type { PickerChoice } from '../../store/waypoints/pickerCapture';
+import { SPACE } from '../../theme/metrics';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
-import { ButtonRow } from '../../ui/ButtonRow';
-import { SectionHeading } from '../../ui/SectionHeading';
 import { TextField } from '../../ui/TextField';
 import { AccessNotice } from './AccessNotice';
 import { AttachmentTiles } from './AttachmentTiles';
 import { NoteList } from './NoteList';
 import { DraftRow } from './NoteRow';
+import { NotesHeading } from './NotesHeading';
 import { PendingAttachments } from './PendingAttachments';
 import { TextNoteEditor } from './TextNoteEditor';
 import { useAutosavedText } from './useAutosavedText';
@@ -67,6 +67,39 @@ export function WaypointForm(props: WaypointFormProps): ReactElement {
     setEditedDraft(newDraft ?? { id: services.system.createId(), waypointId: waypoint.id, text: '' });
   }
 
+  function renderActions(): ReactElement {
+    const primaryProps = { variant: 'primary', style: styles.primaryAction } as const;
+    if (isReordering) {
+      return (
+        <Button
+          label={translate('capture.sheet.finishReorder')}
+          onPress={() => setIsReordering(false)}
+          {...primaryProps}
+        />
+      );
+    }
+    return (
+      <>
+        {isEmpty && (
+          <Button
+            label={translate('common.delete')}
+            icon="trash-can-outline"
+            variant="destructive"
+            onPress={onDelete}
+          />
+        )}
+        {notes.length > 1 && trip.status === 'saved' && (
+          <Button
+            label={translate('capture.sheet.reorder')}
+            icon="swap-vertical"
+            onPress={() => setIsReordering(true)}
+          />
+        )}
+        <Button label={translate('common.done')} onPress={onClose} {...primaryProps} />
+      </>
+    );
+  }
+
   if (editedDraft) {
     return (
       <TextNoteEditor tripId={trip.id} initialDraft={editedDraft} onClose={() => setEditedDraft(null)} />
@@ -98,22 +131,7 @@ export function WaypointForm(props: WaypointFormProps): ReactElement {
       ) : (
         <>
           <AccessNotice access={access} />
-          <SectionHeading
-            title={
-              notes.length === 0
-                ? translate('capture.sheet.noNotes')
-                : translate('common.noteCount', { count: notes.length })
-            }
-            action={
-              <Button
-                label={translate('capture.sheet.fromLibrary')}
-                icon="image-multiple-outline"
-                variant="link"
-                size="compact"
-                onPress={() => pickMedia('library')}
-              />
-            }
-          />
+          <NotesHeading count={notes.length} onOpenLibrary={() => pickMedia('library')} />
           {isEmpty && <AppText color="mutedText">{translate('capture.sheet.noNotesHint')}</AppText>}
           <PendingAttachments tripId={trip.id} attachments={attachments} />
           {newDraft && <DraftRow tripId={trip.id} draft={newDraft} onOpen={writeText} />}
@@ -124,25 +142,14 @@ export function WaypointForm(props: WaypointFormProps): ReactElement {
             onViewNote={onViewNote}
             onEditText={setEditedDraft}
           />
-          <ButtonRow>
-            {isEmpty && (
-              <Button
-                label={translate('capture.deleteWaypoint.action')}
-                variant="destructive"
-                onPress={onDelete}
-              />
-            )}
-            {notes.length > 1 && trip.status === 'saved' && (
-              <Button
-                label={translate(isReordering ? 'capture.sheet.finishReorder' : 'capture.sheet.reorder')}
-                icon="swap-vertical"
-                onPress={() => setIsReordering(!isReordering)}
-              />
-            )}
-            <Button label={translate('common.done')} variant="primary" onPress={onClose} />
-          </ButtonRow>
+          <View style={styles.footer}>{renderActions()}</View>
         </>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, marginTop: SPACE.xs },
+  primaryAction: { flexGrow: 1, maxWidth: '100%' },
+});

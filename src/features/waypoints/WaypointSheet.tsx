@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { useSetting } from '../../hooks/useSetting';
 import { useTrip } from '../../hooks/useTrip';
@@ -37,6 +37,15 @@ type WaypointSheetProps = WaypointRef & Omit<LoadedSheetProps, 'trip' | 'waypoin
 
 export function WaypointSheet({ tripId, waypointId, ...props }: WaypointSheetProps): ReactElement | null {
   const trip = useTrip(tripId);
-  const waypoint = useTripWaypoints(tripId).waypoints.find(({ id }) => id === waypointId);
+  const { status, waypoints } = useTripWaypoints(tripId);
+  const waypoint = waypoints.find(({ id }) => id === waypointId);
+  const isUnavailable = !trip || (status !== 'loading' && !waypoint);
+  const { isOpen, onClose } = props;
+
+  // A toast can ask for a waypoint that has been deleted since.
+  useEffect(() => {
+    if (isOpen && isUnavailable) onClose();
+  }, [isOpen, isUnavailable, onClose]);
+
   return trip && waypoint ? <LoadedSheet trip={trip} waypoint={waypoint} {...props} /> : null;
 }

@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useRuntime } from '../../hooks/useRuntime';
 import type { AttachmentOutcome } from '../../store/waypoints/attachmentQueue';
@@ -30,6 +31,7 @@ export function useVoiceMemoControl(
   useEffect(() => stopVoiceMemo, [stopVoiceMemo]);
 
   function setMode(nextMode: VoicePanelMode | null): void {
+    if (modeRef.current === null) Keyboard.dismiss();
     modeRef.current = nextMode;
     setRenderedMode(nextMode);
   }

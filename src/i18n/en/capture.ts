@@ -10,7 +10,7 @@ export const capture = {
     fromLibrary: 'From library',
     noNotes: 'No notes yet',
     noNotesHint: 'The waypoint is saved. Notes that you add here play in the trip’s movie.',
-    reorder: 'Reorder Notes',
+    reorder: 'Reorder',
     finishReorder: 'Finish Reordering',
   },
   note: {
@@ -28,7 +28,8 @@ export const capture = {
   },
   text: {
     label: 'Text note',
-    placeholder: 'What happened here?',
+    placeholder: 'Write a text note',
+    keepDraft: 'Keep Draft',
     save: 'Save Note',
     required: 'Write something first.',
     draft: 'Draft · tap to finish',
@@ -46,7 +47,7 @@ export const capture = {
     record: 'Record voice memo',
     stop: 'Stop and save',
     activateHint: 'Starts recording a voice memo',
-    recordHandsFree: 'Record Hands-free',
+    handsFree: 'Hands-free',
     timer: '%{elapsed} of %{limit}',
     remaining: 'Saves itself in %{seconds} s',
     hint: {
@@ -73,8 +74,8 @@ export const capture = {
     preparing: 'Getting your selection ready…',
     notSaved: '%{kind} not saved',
     notAdded: '%{kind} not added',
-    storageFull: 'The phone is full. It is kept for now, so free some space and try again.',
-    writeFailed: 'It could not be written to the phone. It is kept for now, so try again.',
+    storageFull: 'The phone is full. The original is still here, so free some space and retry.',
+    writeFailed: 'Writing it to the phone failed. The original is still here, so retry.',
     unreadable: 'Wakereel cannot read this file. It may be damaged or in an unusual format.',
     tooLong:
       'It runs for %{duration}, and the limit is 60 seconds. Trim it in your photo library, then add it.',

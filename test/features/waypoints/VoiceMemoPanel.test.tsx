@@ -110,7 +110,7 @@ test('a screen reader starts and stops it by activation', async () => {
 test('closing the sheet saves a hands-free recording', async () => {
   const app = await renderWaypointSheet();
   await tapControl('voiceMemo.tile');
-  await pressButton('Record Hands-free');
+  await pressButton('Hands-free');
   await elapse(app, 2000);
   await pressButton('Close');
   await waitFor(async () => expect(await listNotes(app)).toMatchObject([{ kind: 'audio', durationS: 2 }]));

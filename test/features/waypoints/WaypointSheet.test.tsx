@@ -101,7 +101,7 @@ describe('text', () => {
 
   test('a draft is discarded after a question', async () => {
     const app = await writeDraft('Half a thou');
-    await pressButton('Back');
+    await pressButton('Keep Draft');
     await pressButton('Discard draft');
     await pressButton('Discard');
     await waitFor(async () => expect(await listDraftTexts(app)).toEqual([]));

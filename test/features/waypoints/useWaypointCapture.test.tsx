@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { driveBoat } from '../../support/fixes';
 import { launchNativeApp, pressButton, renderApp } from '../../support/renderApp';
@@ -51,4 +51,24 @@ test('the Photo button links to Settings when the camera is denied', async () =>
   await pressButton('Photo');
   await pressButton('Settings');
   expect(services.systemLog.settingsOpenCount).toBe(1);
+});
+
+test('Add Waypoint still works after a toast asked for a deleted waypoint', async () => {
+  const { runtime, services, tripId } = await renderRecording(5);
+  services.mediaPicker.setNextResult([{ kind: 'photo' }]);
+  await pressButton('Photo');
+  await screen.findByText('Photo saved at a new waypoint.');
+  const [waypoint] = await runtime.waypoints.loadWaypoints(tripId);
+  await act(() => runtime.waypoints.deleteWaypoint({ tripId, waypointId: waypoint!.id }));
+  await pressButton('Open');
+  await pressButton('Add Waypoint');
+  expect(await screen.findByTestId('waypoint.sheet')).toBeOnTheScreen();
+});
+
+test('a waypoint that was added by mistake is deleted from its sheet', async () => {
+  const { runtime, tripId } = await renderRecording(5);
+  await pressButton('Add Waypoint');
+  await pressButton('Delete');
+  await pressButton('Delete Waypoint');
+  await waitFor(async () => expect(await runtime.waypoints.loadWaypoints(tripId)).toEqual([]));
 });
