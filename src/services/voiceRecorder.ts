@@ -1,6 +1,6 @@
 import type { FilePath } from '../lib/model/filePath';
 
-export interface VoiceRecordingStatus {
+interface VoiceRecordingStatus {
   /** False once a call, backgrounding or the duration limit has halted the recording. */
   isRecording: boolean;
   /** Drops to 0 when the system ends the recording. */

@@ -5,7 +5,13 @@ import { getWaypointCollection } from '../../src/storage/tripRecords';
 import { driveBoat } from '../support/fixes';
 import { buildWaypoint } from '../support/records';
 import { launchNativeApp, pressButton, renderApp } from '../support/renderApp';
-import { addTextNote, addTripWithWaypoint, listNotes, silenceErrorLog } from '../support/waypointApp';
+import {
+  addTextNote,
+  addTripWithWaypoint,
+  listNotes,
+  pickMedia,
+  silenceErrorLog,
+} from '../support/waypointApp';
 import { launchNativeWithWaypoint, renderEditWaypoints, renderWaypointSheet } from '../support/waypointSheet';
 
 silenceErrorLog();
@@ -51,6 +57,15 @@ test('deleting a waypoint says that its note goes too', async () => {
   await screen.findByText('Its note is deleted too. This cannot be undone.');
   await pressButton('Delete Waypoint');
   await waitFor(() => expect(listCardLabels()).toEqual(['Edit Reef']));
+});
+
+test('a waypoint with an unsaved video is marked, and its deletion counts the video', async () => {
+  const app = await launchNativeWithWaypoint();
+  await pickMedia(app, 'video', [{ kind: 'video', durationS: 95 }]);
+  await renderEditWaypoints(app);
+  await screen.findByText('A note is not saved');
+  await pressButton('Delete Waypoint 1');
+  expect(await screen.findByText(/Its note is deleted too/)).toBeOnTheScreen();
 });
 
 test('cancelling the deletion keeps the waypoint', async () => {

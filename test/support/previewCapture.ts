@@ -37,7 +37,7 @@ export async function addWaypoint(page: Page) {
   await waitForSheetAtRest(page);
 }
 
-export async function closeWaypointSheet(page: Page) {
+async function closeWaypointSheet(page: Page) {
   await pressSheetButton(page, 'Done');
   await getWaypointSheet(page).waitFor({ state: 'detached' });
 }
@@ -91,7 +91,7 @@ export async function lockVoiceMemo(page: Page, durationS: number) {
   await page.mouse.up();
 }
 
-export async function stopAndSaveTrip(page: Page, name: string) {
+async function stopAndSaveTrip(page: Page, name: string) {
   await pressButton(page, 'Stop');
   await page.getByLabel('Name', { exact: true }).fill(name);
   await pressButton(page, 'Save Trip');

@@ -59,11 +59,10 @@ export function AddWaypointSheet({ trip, waypoints, onClosed }: AddWaypointSheet
         onCursorChange={setChosenPoint}
       />
       <View style={styles.footer}>
-        <RouteThumbnail tripId={trip.id} size={CONTROL_HEIGHT.mainAction} marker={cursor ?? undefined} />
+        <RouteThumbnail tripId={trip.id} size={CONTROL_HEIGHT.button} marker={cursor ?? undefined} />
         <Button
           label={translate('capture.edit.addHere')}
           variant="primary"
-          size="large"
           isDisabled={cursor === null}
           isBusy={isAdding}
           onPress={addWaypoint}

@@ -1,13 +1,16 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useRuntime } from '../../hooks/useRuntime';
 import { translate } from '../../i18n/translate';
 import { logError } from '../../lib/async/logError';
 import { MAX_NOTE_TEXT_LENGTH } from '../../lib/model/mediaNote';
 import type { TextDraft } from '../../lib/waypoints/textDraft';
+import { SPACE } from '../../theme/metrics';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { TextField } from '../../ui/TextField';
+import { useIsLandscape } from '../../ui/useIsLandscape';
 import { useAutosavedText } from './useAutosavedText';
 
 interface TextNoteEditorProps {
@@ -24,6 +27,7 @@ export function TextNoteEditor({ tripId, initialDraft, onClose }: TextNoteEditor
   );
   const [error, setError] = useState<string | null>(null);
   const [isSaving, setIsSaving] = useState(false);
+  const isLandscape = useIsLandscape();
   const isChanged = text.trim() !== '' && text !== initialDraft.text;
 
   function submitNote(): void {
@@ -36,31 +40,52 @@ export function TextNoteEditor({ tripId, initialDraft, onClose }: TextNoteEditor
     });
   }
 
+  const field = (
+    <TextField
+      label={translate('capture.text.label')}
+      isLabelHidden
+      placeholder={translate('capture.text.placeholder')}
+      value={text}
+      onChangeText={(nextText) => {
+        setText(nextText);
+        setError(null);
+      }}
+      maxCharacterCount={MAX_NOTE_TEXT_LENGTH}
+      error={error}
+      multiline
+      autoFocus
+    />
+  );
+  const closeButton = (
+    <Button label={translate(isChanged ? 'capture.text.keepDraft' : 'common.cancel')} onPress={onClose} />
+  );
+  const saveButton = (
+    <Button label={translate('capture.text.save')} variant="primary" isBusy={isSaving} onPress={submitNote} />
+  );
+
+  // In landscape the keyboard leaves one row, so Save goes beside the field. The field keeps its parent,
+  // and with it the focus, when the phone turns.
   return (
-    <>
-      <TextField
-        label={translate('capture.text.label')}
-        isLabelHidden
-        placeholder={translate('capture.text.placeholder')}
-        value={text}
-        onChangeText={(nextText) => {
-          setText(nextText);
-          setError(null);
-        }}
-        maxCharacterCount={MAX_NOTE_TEXT_LENGTH}
-        error={error}
-        multiline
-        autoFocus
-      />
-      <ButtonRow>
-        <Button label={translate(isChanged ? 'capture.text.keepDraft' : 'common.cancel')} onPress={onClose} />
-        <Button
-          label={translate('capture.text.save')}
-          variant="primary"
-          isBusy={isSaving}
-          onPress={submitNote}
-        />
-      </ButtonRow>
-    </>
+    <View style={[styles.editor, isLandscape && styles.columns]}>
+      <View style={isLandscape && styles.fieldColumn}>{field}</View>
+      {isLandscape ? (
+        <View style={styles.buttonColumn}>
+          {saveButton}
+          {closeButton}
+        </View>
+      ) : (
+        <ButtonRow>
+          {closeButton}
+          {saveButton}
+        </ButtonRow>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  editor: { gap: SPACE.sm },
+  columns: { flexDirection: 'row' },
+  fieldColumn: { flex: 3 },
+  buttonColumn: { flex: 1, gap: SPACE.sm },
+});

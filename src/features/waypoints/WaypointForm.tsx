@@ -13,6 +13,7 @@ import { SPACE } from '../../theme/metrics';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/TextField';
+import { useIsLandscape } from '../../ui/useIsLandscape';
 import { AccessNotice } from './AccessNotice';
 import { AttachmentTiles } from './AttachmentTiles';
 import { NoteList } from './NoteList';
@@ -52,6 +53,7 @@ export function WaypointForm(props: WaypointFormProps): ReactElement {
   const [title, setTitle] = useAutosavedText(waypoint.title, (text) => waypoints.renameWaypoint(ref, text));
   const [editedDraft, setEditedDraft] = useState<TextDraft | null>(null);
   const [isReordering, setIsReordering] = useState(false);
+  const isLandscape = useIsLandscape();
   const isCompact = useWindowDimensions().height < MIN_FULL_PANEL_WINDOW_HEIGHT;
 
   const { notes } = waypoint;
@@ -132,7 +134,9 @@ export function WaypointForm(props: WaypointFormProps): ReactElement {
         <>
           <AccessNotice access={access} />
           <NotesHeading count={notes.length} onOpenLibrary={() => pickMedia('library')} />
-          {isEmpty && <AppText color="mutedText">{translate('capture.sheet.noNotesHint')}</AppText>}
+          {isEmpty && !isLandscape && (
+            <AppText color="mutedText">{translate('capture.sheet.noNotesHint')}</AppText>
+          )}
           <PendingAttachments tripId={trip.id} attachments={attachments} />
           {newDraft && <DraftRow tripId={trip.id} draft={newDraft} onOpen={writeText} />}
           <NoteList

@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 
 import { useRuntime } from '../../hooks/useRuntime';
 import { translate } from '../../i18n/translate';
+import { filterByWaypoint } from '../../store/waypoints/contentQueries';
 import type { WaypointRef } from '../../store/waypoints/waypointEditor';
 import { useConfirm } from '../../ui/SheetHost';
 import { useWaypointFailure } from './useWaypointFailure';
@@ -9,7 +10,7 @@ import { getWaypointTitle } from './waypointText';
 
 /** Returns a function that deletes a waypoint once the user has confirmed. */
 export function useDeleteWaypoint(): (ref: WaypointRef) => void {
-  const { loadWaypoints, deleteWaypoint } = useRuntime().waypoints;
+  const { state, loadWaypoints, deleteWaypoint } = useRuntime().waypoints;
   const requestConfirmation = useConfirm();
   const showFailure = useWaypointFailure();
 
@@ -18,7 +19,8 @@ export function useDeleteWaypoint(): (ref: WaypointRef) => void {
       async function confirmDeletion(): Promise<void> {
         const waypoint = (await loadWaypoints(ref.tripId)).find(({ id }) => id === ref.waypointId);
         if (!waypoint) return;
-        const count = waypoint.notes.length;
+        const attachments = state.getState().contentByTripId[ref.tripId]?.attachments ?? [];
+        const count = waypoint.notes.length + filterByWaypoint(attachments, waypoint.id).length;
         const isConfirmed = await requestConfirmation({
           title: translate('capture.deleteWaypoint.title', { title: getWaypointTitle(waypoint) }),
           message:
@@ -32,6 +34,6 @@ export function useDeleteWaypoint(): (ref: WaypointRef) => void {
       }
       confirmDeletion().catch(showFailure);
     },
-    [loadWaypoints, deleteWaypoint, requestConfirmation, showFailure],
+    [state, loadWaypoints, deleteWaypoint, requestConfirmation, showFailure],
   );
 }
