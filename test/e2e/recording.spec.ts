@@ -1,12 +1,9 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { changeScenario, openApp, pressButton, relaunchApp, test } from '../support/preview';
-import { startTripInPreview, waitForPointCount } from '../support/previewRecording';
+import { readLiveStatistics, startTripInPreview, waitForPointCount } from '../support/previewRecording';
 
 const SPEED_MPS = 10;
-
-const readStatistics = (page: Page) =>
-  page.evaluate(() => window.wakereel!.runtime.recording.state.getState().statistics);
 
 test('a trip from Start to Trip Detail shows its route and its distance within 2%', async ({ page }) => {
   await openApp(page, { boat: 'steady', speedKmh: 36, units: 'kmh', timeScale: 30 });
@@ -26,13 +23,13 @@ test('acceptance check 11: after a kill, Resume or Save is offered with under 5 
   await openApp(page, { boat: 'steady', speedKmh: 36, timeScale: 10 });
   await startTripInPreview(page, 30);
   await changeScenario(page, { gps: 'lost' });
-  const beforeKill = await readStatistics(page);
+  const beforeKill = await readLiveStatistics(page);
   await relaunchApp(page);
 
   const sheet = page.getByRole('dialog', { name: 'Your trip was interrupted' });
   await expect(sheet.getByRole('button', { name: 'Resume' })).toBeVisible();
   await expect(sheet.getByRole('button', { name: 'Save' })).toBeVisible();
-  expect(beforeKill.distanceM - (await readStatistics(page)).distanceM).toBeLessThan(5 * SPEED_MPS);
+  expect(beforeKill.distanceM - (await readLiveStatistics(page)).distanceM).toBeLessThan(5 * SPEED_MPS);
 });
 
 test('a trip that was killed at the name prompt resumes', async ({ page }) => {
@@ -40,7 +37,7 @@ test('a trip that was killed at the name prompt resumes', async ({ page }) => {
   await startTripInPreview(page, 10);
   await pressButton(page, 'Stop');
   await page.getByRole('dialog', { name: 'Name your trip' }).waitFor();
-  const { pointCount } = await readStatistics(page);
+  const { pointCount } = await readLiveStatistics(page);
   await relaunchApp(page);
 
   await pressButton(page, 'Resume');

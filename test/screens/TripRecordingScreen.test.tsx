@@ -16,6 +16,7 @@ async function startTrip(fixCount: number) {
 async function renderRecording(fixCount = 101) {
   const app = await startTrip(fixCount);
   await renderApp(app, 'TripRecording');
+  await screen.findByTestId('map.surface');
   return app;
 }
 
@@ -58,7 +59,6 @@ test('says that it is waiting until the first fix', async () => {
 
 test('a fix sends the tail to the map, and not the whole route', async () => {
   const app = await renderRecording();
-  await screen.findByTestId('map.surface');
   const [route, tail] = [getOverlayFeatures('route'), getOverlayFeatures('tail')];
   await act(() => driveBoat(app, { count: 1 }));
   expect([getOverlayFeatures('route') === route, getOverlayFeatures('tail') === tail]).toEqual([true, false]);
@@ -66,7 +66,6 @@ test('a fix sends the tail to the map, and not the whole route', async () => {
 
 test('the map follows the boat again after Centre', async () => {
   const app = await renderRecording();
-  await screen.findByTestId('map.surface');
   await act(async () => getMapProps().onGestureStart());
   const { center } = getMapProps().camera;
   await act(() => driveBoat(app, { count: 20 }));
@@ -105,11 +104,11 @@ test('a failing write shows an error until Retry works', async () => {
   const app = await renderRecording();
   app.services.faults.setPlan(() => 'reject');
   await act(() => driveBoat(app, { count: 4 }));
-  expect(screen.getByText('The route is not being saved')).toBeOnTheScreen();
+  expect(screen.getByText('Route not being saved')).toBeOnTheScreen();
 
   app.services.faults.setPlan(null);
   await pressButton('Retry');
-  await waitFor(() => expect(screen.queryByText('The route is not being saved')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Route not being saved')).toBeNull());
 });
 
 describe('Stop', () => {

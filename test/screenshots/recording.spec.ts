@@ -1,16 +1,20 @@
 import type { Page } from '@playwright/test';
 
 import { changeScenario, pressButton, relaunchApp, type LaunchOptions } from '../support/preview';
-import { startTripInPreview, waitForPointCount } from '../support/previewRecording';
+import { readLiveStatistics, startTripInPreview, waitForPointCount } from '../support/previewRecording';
 import { defineScreenState } from '../support/screenshots';
 
 const NO_FIX: LaunchOptions = { gps: 'lost' };
 
-async function recordRoute(page: Page, pointCount = 20) {
-  await startTripInPreview(page, 0);
+async function fastForward(page: Page, pointCount: number) {
   await changeScenario(page, { timeScale: 120 });
   await waitForPointCount(page, pointCount);
   await changeScenario(page, { timeScale: 1 });
+}
+
+async function recordRoute(page: Page, pointCount = 20) {
+  await startTripInPreview(page, 0);
+  await fastForward(page, pointCount);
 }
 
 async function waitForSheet(page: Page, name: string) {
@@ -29,9 +33,9 @@ defineScreenState('recording-under-way', {
     await pressButton(page, 'Add Waypoint');
     await pressButton(page, 'Done');
     await page.getByTestId('waypoint.sheet').waitFor({ state: 'detached' });
-    await changeScenario(page, { timeScale: 120 });
-    await waitForPointCount(page, 200);
-    await changeScenario(page, { timeScale: 1 });
+    await fastForward(page, 200);
+    // The camera takes two fixes at normal speed to catch up with the boat.
+    await waitForPointCount(page, (await readLiveStatistics(page)).pointCount + 2);
   },
 });
 
@@ -61,7 +65,7 @@ defineScreenState('recording-write-failure', {
   async reachState(page) {
     await recordRoute(page);
     await changeScenario(page, { storage: 'failing', timeScale: 5 });
-    await page.getByText('The route is not being saved').waitFor();
+    await page.getByText('Route not being saved').waitFor();
   },
 });
 

@@ -2,6 +2,10 @@ import type { Page } from '@playwright/test';
 
 import { pressButton } from './preview';
 
+export function readLiveStatistics(page: Page) {
+  return page.evaluate(() => window.wakereel!.runtime.recording.state.getState().statistics);
+}
+
 export async function waitForPointCount(page: Page, minCount: number) {
   await page.waitForFunction(
     (count) => window.wakereel!.runtime.recording.state.getState().statistics.pointCount >= count,

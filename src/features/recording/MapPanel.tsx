@@ -70,7 +70,7 @@ export function MapPanel({
         onGestureStart={() => setIsFollowing(false)}
         onPinPress={onPinPress}
       />
-      <View style={[styles.overlay, insets]}>
+      <View style={[styles.overlay, insets, { padding: layout.isCompact ? SPACE.sm : SPACE.md }]}>
         <View style={styles.header}>
           <IconButton label={translate('recording.minimise')} icon="chevron-down" onPress={onMinimise} />
           <View style={styles.badges}>
@@ -97,7 +97,7 @@ export function MapPanel({
 
 const useStyles = createThemedStyles((colors) => ({
   panel: { flex: 1 },
-  overlay: { position: 'absolute', padding: SPACE.md, gap: SPACE.sm, pointerEvents: 'box-none' },
+  overlay: { position: 'absolute', gap: SPACE.sm, pointerEvents: 'box-none' },
   header: { flexDirection: 'row', gap: SPACE.sm, pointerEvents: 'box-none' },
   badges: {
     flex: 1,

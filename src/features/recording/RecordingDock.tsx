@@ -47,7 +47,7 @@ export function RecordingDock({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isPaused, isBusy, togglePause } = usePauseToggle();
-  const { sideDockWidth, isCompact } = layout;
+  const { sideDockWidth, isCompact, hasLargeSpeed } = layout;
   const gap = isCompact ? SPACE.sm : SPACE.md;
   const courseVariant = isCompact ? 'figureXs' : 'figureSm';
   const buttonSize = isCompact ? 'compact' : 'regular';
@@ -63,7 +63,7 @@ export function RecordingDock({
     <View style={[styles.dock, placement, { paddingBottom: Math.max(insets.bottom, SPACE.md) }]}>
       <ScrollView bounces={false} contentContainerStyle={[styles.column, styles.figures, { gap }]}>
         <View style={styles.gauges}>
-          <SpeedFigure variant={isCompact ? 'figureLg' : 'figureXl'} />
+          <SpeedFigure variant={hasLargeSpeed ? 'figureXl' : 'figureLg'} />
           <View style={styles.course}>
             <HeadingFigure variant={courseVariant} />
             <AccelerationFigure variant={courseVariant} />
@@ -116,5 +116,5 @@ const useStyles = createThemedStyles((colors) => ({
   course: { minWidth: '32%', gap: SPACE.xs },
   divider: { height: 1, backgroundColor: colors.border },
   buttonRow: { flexDirection: 'row', flexWrap: 'wrap' },
-  rowButton: { flexGrow: 1, minWidth: '45%' },
+  rowButton: { flexGrow: 1, minWidth: '48%' },
 }));

@@ -10,7 +10,7 @@ import { ButtonRow } from '../../ui/ButtonRow';
 import { NameForm } from '../../ui/NameForm';
 import { Sheet } from '../../ui/Sheet';
 import { LocationAccessNotice } from '../gauges/LocationAccessNotice';
-import { TripTotals } from './TripTotals';
+import { SheetTripTotals } from './TripTotals';
 import { useDiscardTrip } from './useDiscardTrip';
 import { useRecording } from './useRecording';
 import { useRecordingFailureToast } from './useRecordingFailureToast';
@@ -65,7 +65,7 @@ export function RecoverySheet({ tripId, isOpen, onClosed }: RecoverySheetProps):
         })
       }
     >
-      {hasPoints && <TripTotals variant="figureSm" isFramed />}
+      {hasPoints && <SheetTripTotals />}
       {suggestedName === null ? (
         <>
           <AppText color="mutedText">

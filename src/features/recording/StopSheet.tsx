@@ -8,7 +8,7 @@ import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { NameForm } from '../../ui/NameForm';
 import { Sheet } from '../../ui/Sheet';
-import { TripTotals } from './TripTotals';
+import { SheetTripTotals } from './TripTotals';
 import { useDiscardTrip } from './useDiscardTrip';
 import { useRecording } from './useRecording';
 import type { StopPrompt } from './useStopPrompt';
@@ -47,7 +47,7 @@ export function StopSheet({ tripId, prompt }: { tripId: string; prompt: StopProm
     >
       {hasPoints ? (
         <>
-          <TripTotals variant="figureSm" isFramed />
+          <SheetTripTotals />
           <NameForm
             initialName={prompt.suggestedName}
             saveLabel={translate('recording.save.action')}

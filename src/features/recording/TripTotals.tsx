@@ -9,16 +9,11 @@ import { RADIUS, SPACE } from '../../theme/metrics';
 import type { FigureVariant } from '../../theme/textStyles';
 import { createThemedStyles } from '../../theme/theme';
 import { Figure } from '../../ui/Figure';
+import { useIsLandscape } from '../../ui/useIsLandscape';
 import { useElapsedTime, useRecording } from './useRecording';
 
 /** The open trip's elapsed time, distance and max speed. */
-export function TripTotals({
-  variant,
-  isFramed,
-}: {
-  variant: FigureVariant;
-  isFramed?: boolean;
-}): ReactElement {
+export function TripTotals({ variant }: { variant: FigureVariant }): ReactElement {
   const styles = useStyles();
   const unit = useSetting('units');
   const elapsedTime = useElapsedTime();
@@ -27,7 +22,7 @@ export function TripTotals({
   const shared = { variant, style: styles.figure };
 
   return (
-    <View style={[styles.row, isFramed && styles.frame]}>
+    <View style={styles.row}>
       <Figure
         {...shared}
         testID="recording.elapsed"
@@ -36,6 +31,17 @@ export function TripTotals({
       />
       <Figure {...shared} testID="recording.distance" label={translate('recording.distance')} {...distance} />
       <Figure {...shared} testID="recording.maxSpeed" label={translate('recording.maxSpeed')} {...maxSpeed} />
+    </View>
+  );
+}
+
+/** The totals at the top of a sheet. In landscape, the sheet needs that height for its actions. */
+export function SheetTripTotals(): ReactElement | null {
+  const styles = useStyles();
+  if (useIsLandscape()) return null;
+  return (
+    <View style={styles.frame}>
+      <TripTotals variant="figureSm" />
     </View>
   );
 }

@@ -5,22 +5,32 @@ import { clampValue } from '../../lib/math/clamp';
 import { useIsLandscape } from '../../ui/useIsLandscape';
 
 const SIDE_DOCK_WIDTH = { fraction: 0.42, min: 296, max: 400 };
-/** The least space in which the dock uses its large figures and buttons. */
-const MIN_REGULAR_SIZE = { width: 360, height: 660 };
+/** The least dock width and screen height, at the normal font size, for the large figures and buttons. */
+const MIN_REGULAR_SIZE = { width: 375, height: 660 };
+/** The same for the large speed figure alone, which needs less height beside the map than below it. */
+const MIN_LARGE_SPEED_SIZE = { width: 350, heightBelowMap: 600, heightBesideMap: 350 };
 
 export interface RecordingLayout {
   /** Null when the dock is below the map. */
   sideDockWidth: number | null;
   isCompact: boolean;
+  hasLargeSpeed: boolean;
 }
 
 export function useRecordingLayout(): RecordingLayout {
   const { width, height, fontScale } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
+  const isLandscape = useIsLandscape();
   const { fraction, min, max } = SIDE_DOCK_WIDTH;
-  const sideDockWidth = useIsLandscape() ? clampValue(width * fraction, min, max) : null;
-  const isCompact =
-    (sideDockWidth ?? width) < MIN_REGULAR_SIZE.width ||
-    (height - top - bottom) / fontScale < MIN_REGULAR_SIZE.height;
-  return { sideDockWidth, isCompact };
+  const sideDockWidth = isLandscape ? clampValue(width * fraction, min, max) : null;
+  const textScale = Math.max(1, fontScale);
+  const hasRoom = (minWidth: number, minHeight: number): boolean =>
+    (sideDockWidth ?? width) >= minWidth * textScale && height - top - bottom >= minHeight * textScale;
+
+  const { heightBelowMap, heightBesideMap } = MIN_LARGE_SPEED_SIZE;
+  return {
+    sideDockWidth,
+    isCompact: !hasRoom(MIN_REGULAR_SIZE.width, MIN_REGULAR_SIZE.height),
+    hasLargeSpeed: hasRoom(MIN_LARGE_SPEED_SIZE.width, isLandscape ? heightBesideMap : heightBelowMap),
+  };
 }

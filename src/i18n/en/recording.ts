@@ -19,8 +19,8 @@ export const recording = {
   },
   noTrip: { title: 'No trip is recording', message: 'Start one from the Dashboard.' },
   writeFailure: {
-    title: 'The route is not being saved',
-    message: 'Recording goes on. Free some space and keep Wakereel running, and nothing will be lost.',
+    title: 'Route not being saved',
+    message: 'It is kept while Wakereel runs. Free some space.',
     retried: 'Saving the route failed once, then worked. Nothing was lost.',
   },
   save: {
