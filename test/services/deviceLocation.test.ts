@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
-import { AppState, Linking, Platform, type AppStateStatus } from 'react-native';
+import { AppState, Linking, PermissionsAndroid, Platform, type AppStateStatus } from 'react-native';
 
 import { createDeviceLocation } from '../../src/services/device/createDeviceLocation';
 
@@ -18,6 +18,8 @@ jest.mock('expo-location', () => ({
 
 const native = jest.mocked(Location);
 const isIos = Platform.OS === 'ios';
+const requestPermission = jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
+jest.spyOn(Platform, 'Version', 'get').mockReturnValue(isIos ? '18.0' : 33);
 
 /** As each platform reports them. Android can ask again after a first refusal; iOS never can. */
 const PERMISSIONS = {
@@ -134,6 +136,14 @@ test('the task asks for every fix, never pauses, and runs as a foreground servic
       foregroundService: expect.objectContaining({ notificationTitle: 'Recording your trip' }),
     }),
   );
+});
+
+test('Android 13 is asked once for notifications, and a refusal does not stop the task', async () => {
+  const location = createDeviceLocation();
+  await location.startTask();
+  await location.startTask();
+  expect(requestPermission.mock.calls).toEqual(isIos ? [] : [['android.permission.POST_NOTIFICATIONS']]);
+  expect(native.startLocationUpdatesAsync).toHaveBeenCalledTimes(2);
 });
 
 test('the task starts only once the app is back from the permission dialog', async () => {

@@ -13,6 +13,8 @@ const MAX_JUMP_INTERVAL_S = 2;
 const MAX_SPEED_MPS = 100;
 const STEP_TOLERANCE_M = 10;
 const STEP_TOLERANCE_MPS = 2;
+/** In a gap, the boat may have gone this much faster than at either end. */
+const GAP_TOLERANCE_MPS = 15;
 const MAX_CONSECUTIVE_OUTLIERS = 5;
 const ACCELERATION_BASELINE_S = 0.5;
 /** A course between two positions is noise below this step. */
@@ -36,14 +38,15 @@ export interface FixFilter {
   acceptedFixes: readonly FilteredFix[];
   /** A first fix may be a cached position, so it waits here until the next one agrees with it. */
   unconfirmedFix: RawFix | null;
-  outlierCount: number;
+  /** The latest outliers in a row that agree with each other. */
+  outliers: readonly RawFix[];
 }
 
 export const INITIAL_FIX_FILTER: FixFilter = {
   receivedFixes: [],
   acceptedFixes: [],
   unconfirmedFix: null,
-  outlierCount: 0,
+  outliers: [],
 };
 
 /** False for the placeholders that receivers send before they have a position. */
@@ -83,9 +86,17 @@ function isPlausibleStep(previous: RawFix, fix: RawFix, stepM: number): boolean 
   const maxSpeedJumpMps = MAX_ACCELERATION_MPS2 * Math.min(intervalS, MAX_JUMP_INTERVAL_S);
 
   if (speedMps > MAX_SPEED_MPS || Math.abs(speedMps - previousSpeedMps) > maxSpeedJumpMps) return false;
-  if (intervalS > MAX_CONTINUOUS_INTERVAL_S) return impliedSpeedMps - previousSpeedMps <= maxSpeedJumpMps;
+  if (intervalS > MAX_CONTINUOUS_INTERVAL_S) {
+    return impliedSpeedMps <= Math.max(previousSpeedMps, speedMps) + GAP_TOLERANCE_MPS;
+  }
   const expectedStepM = ((previousSpeedMps + speedMps) / 2) * intervalS;
   return Math.abs(stepM - expectedStepM) <= STEP_TOLERANCE_M + STEP_TOLERANCE_MPS * intervalS;
+}
+
+function addOutlier(outliers: readonly RawFix[], fix: RawFix): RawFix[] {
+  const previous = outliers.at(-1);
+  const isAgreeing = previous && isPlausibleStep(previous, fix, computeDistanceM(previous, fix));
+  return isAgreeing ? [...outliers, fix] : [fix];
 }
 
 function computeAccelG(history: readonly FilteredFix[], fix: RawFix, speedMps: number): number {
@@ -125,13 +136,13 @@ export function filterFix(filter: FixFilter, rawFix: RawFix): { filter: FixFilte
   const stepM = previous ? computeDistanceM(previous, fix) : 0;
 
   if (!previous || !isPlausibleStep(previous, fix, stepM)) {
-    // After several outliers in a row, the accepted position is the more likely one to be wrong.
-    const shouldRestart =
-      filter.acceptedFixes.length === 0 || filter.outlierCount >= MAX_CONSECUTIVE_OUTLIERS;
+    const outliers = addOutlier(filter.outliers, fix);
+    // After several outliers that agree, the accepted position is the more likely one to be wrong.
+    const shouldRestart = filter.acceptedFixes.length === 0 || outliers.length > MAX_CONSECUTIVE_OUTLIERS;
     return {
       filter: shouldRestart
         ? { ...INITIAL_FIX_FILTER, receivedFixes, unconfirmedFix: fix }
-        : { ...filter, receivedFixes, outlierCount: filter.outlierCount + 1 },
+        : { ...filter, receivedFixes, outliers },
       fixes: [],
     };
   }

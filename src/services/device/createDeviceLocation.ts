@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
-import { AppState, Linking, Platform } from 'react-native';
+import { AppState, Linking, PermissionsAndroid, Platform } from 'react-native';
 
 import { translate } from '../../i18n/translate';
 import { logError } from '../../lib/async/logError';
@@ -9,6 +9,7 @@ import { PALETTES } from '../../theme/palettes';
 import type { LocationAccess, LocationService } from '../location';
 
 const TASK_NAME = 'trip-recording';
+const ANDROID_13_API_LEVEL = 33;
 
 const UPDATE_OPTIONS = {
   accuracy: Location.Accuracy.BestForNavigation,
@@ -32,6 +33,12 @@ function toRawFix({ timestamp, coords }: Location.LocationObject): RawFix {
   };
 }
 
+/** From Android 13, the recording notification is hidden without this. Recording works either way. */
+async function requestNotificationPermission(): Promise<void> {
+  if (Platform.OS !== 'android' || Platform.Version < ANDROID_13_API_LEVEL) return;
+  await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
+}
+
 /** Android answers a permission request before the app is active again, and until then refuses the service. */
 function waitUntilForeground(): Promise<void> {
   return new Promise((resolve) => {
@@ -48,6 +55,7 @@ function waitUntilForeground(): Promise<void> {
 export function createDeviceLocation(): LocationService {
   let taskListener: ((fixes: RawFix[]) => Promise<void>) | undefined;
   let wasRequestRefused = false;
+  let notificationRequest: Promise<void> | undefined;
 
   TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(
     TASK_NAME,
@@ -89,6 +97,8 @@ export function createDeviceLocation(): LocationService {
       taskListener = listener;
     },
     async startTask() {
+      // Asked once per launch, so that a refusal is not asked about again at each Resume.
+      await (notificationRequest ??= requestNotificationPermission().catch(logError));
       await waitUntilForeground();
       await Location.startLocationUpdatesAsync(TASK_NAME, {
         ...UPDATE_OPTIONS,

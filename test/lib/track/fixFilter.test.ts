@@ -49,6 +49,18 @@ test('starts anew after five outliers in a row', () => {
   expect(listSeconds(filterFixes(fixes).filter(({ isNewStart }) => isNewStart))).toEqual([0, 7]);
 });
 
+test('outliers that contradict each other cause no new start', () => {
+  const fixes = buildFixes({ count: 12 }).map((fix, index) =>
+    index >= 2 && index < 10 ? moveFix(fix, 500 * index) : fix,
+  );
+  expect(listSeconds(filterFixes(fixes))).toEqual([0, 1, 10, 11]);
+});
+
+test('drops a position after a gap that the boat could not have reached', () => {
+  const fixes = buildFixes({ count: 23 }).map((fix, index) => (index === 21 ? moveFix(fix, 600) : fix));
+  expect(listSeconds(filterFixes(fixes.filter((_, index) => index < 2 || index > 20)))).toEqual([0, 1, 22]);
+});
+
 test('continues across a gap that the boat could have covered', () => {
   const fixes = buildFixes({ count: 200 }).filter((_, index) => index < 2 || index > 197);
   expect(filterFixes(fixes).map(({ isNewStart }) => isNewStart)).toEqual([true, false, false, false]);
