@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import { nonNegativeSchema } from '../lib/model/fields';
 import type { TrackPoint } from '../lib/model/trackPoint';
-import { decodePoints, encodePoints } from '../lib/track/chunkCodec';
+import { decodePoints, encodePoints, type EncodedPoints } from '../lib/track/chunkCodec';
 import { EMPTY_TOTALS, type TrackTotals } from '../lib/track/trackStatistics';
 import { createCollection, type Collection } from './collection';
 import type { Database } from './database';
@@ -40,9 +40,9 @@ const chunkRecordSchema = z.object({
 
 type ChunkRecord = z.infer<typeof chunkRecordSchema>;
 
-export interface TrackChunk {
+interface TrackChunk {
   index: number;
-  points: readonly TrackPoint[];
+  columns: EncodedPoints;
   /** The trip's figures at the last point. They share its record, as a write of two keys is not atomic. */
   totals: TrackTotals;
 }
@@ -116,7 +116,7 @@ export async function writeTrackPoints(
 
 /** Writes or replaces one chunk of a trip that is being recorded. */
 export async function writeTrackChunk(database: Database, tripId: string, chunk: TrackChunk): Promise<void> {
-  const record = { columns: encodePoints(chunk.points), totals: chunk.totals };
+  const record = { columns: chunk.columns, totals: chunk.totals };
   await getChunkCollection(database, tripId).write(String(chunk.index), record);
 }
 

@@ -39,6 +39,13 @@ defineScreenState('recording-under-way', {
   },
 });
 
+defineScreenState('recording-tablet', {
+  async reachState(page) {
+    await page.setViewportSize({ width: 1024, height: 768 });
+    await recordRoute(page);
+  },
+});
+
 defineScreenState('recording-paused', {
   async reachState(page) {
     await recordRoute(page);

@@ -7,7 +7,7 @@ import { translate } from '../../i18n/translate';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACE } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { Button } from '../../ui/Button';
-import { AccelerationFigure, HeadingFigure, SpeedFigure } from '../gauges/LiveFigures';
+import { GaugeStrip } from './GaugeStrip';
 import { TripTotals } from './TripTotals';
 import { useRecording } from './useRecording';
 import { useRecordingFailureToast } from './useRecordingFailureToast';
@@ -47,9 +47,8 @@ export function RecordingDock({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isPaused, isBusy, togglePause } = usePauseToggle();
-  const { sideDockWidth, isCompact, hasLargeSpeed } = layout;
+  const { sideDockWidth, isCompact } = layout;
   const gap = isCompact ? SPACE.sm : SPACE.md;
-  const courseVariant = isCompact ? 'figureXs' : 'figureSm';
   const buttonSize = isCompact ? 'compact' : 'regular';
   const placement =
     sideDockWidth === null
@@ -62,13 +61,7 @@ export function RecordingDock({
   return (
     <View style={[styles.dock, placement, { paddingBottom: Math.max(insets.bottom, SPACE.md) }]}>
       <ScrollView bounces={false} contentContainerStyle={[styles.column, styles.figures, { gap }]}>
-        <View style={styles.gauges}>
-          <SpeedFigure variant={hasLargeSpeed ? 'figureXl' : 'figureLg'} />
-          <View style={styles.course}>
-            <HeadingFigure variant={courseVariant} />
-            <AccelerationFigure variant={courseVariant} />
-          </View>
-        </View>
+        <GaugeStrip layout={layout} />
         <View style={styles.divider} />
         <TripTotals variant={isCompact ? 'figureSm' : 'figureMd'} />
       </ScrollView>
@@ -112,8 +105,6 @@ const useStyles = createThemedStyles((colors) => ({
   besideMap: { marginLeft: -RADIUS.sheet, borderBottomLeftRadius: RADIUS.sheet },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', paddingHorizontal: SPACE.lg },
   figures: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACE.md },
-  gauges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
-  course: { minWidth: '32%', gap: SPACE.xs },
   divider: { height: 1, backgroundColor: colors.border },
   buttonRow: { flexDirection: 'row', flexWrap: 'wrap' },
   rowButton: { flexGrow: 1, minWidth: '48%' },

@@ -15,6 +15,8 @@ export interface RecordingLayout {
   sideDockWidth: number | null;
   isCompact: boolean;
   hasLargeSpeed: boolean;
+  /** Beside the map on a tablet, the dock is tall enough for the Dashboard's dial. */
+  hasDial: boolean;
 }
 
 export function useRecordingLayout(): RecordingLayout {
@@ -28,9 +30,11 @@ export function useRecordingLayout(): RecordingLayout {
     (sideDockWidth ?? width) >= minWidth * textScale && height - top - bottom >= minHeight * textScale;
 
   const { heightBelowMap, heightBesideMap } = MIN_LARGE_SPEED_SIZE;
+  const isCompact = !hasRoom(MIN_REGULAR_SIZE.width, MIN_REGULAR_SIZE.height);
   return {
     sideDockWidth,
-    isCompact: !hasRoom(MIN_REGULAR_SIZE.width, MIN_REGULAR_SIZE.height),
+    isCompact,
+    hasDial: isLandscape && !isCompact,
     hasLargeSpeed: hasRoom(MIN_LARGE_SPEED_SIZE.width, isLandscape ? heightBesideMap : heightBelowMap),
   };
 }

@@ -1,4 +1,3 @@
-import { normalizeDegrees } from '../geo/coordinates';
 import type { TrackPoint } from '../model/trackPoint';
 
 /** One column of variable-length integers per field of a TrackPoint. */
@@ -24,76 +23,94 @@ const RADIX = 32;
 const LAST_DIGIT_ZERO = '0'.charCodeAt(0);
 const INNER_DIGIT_ZERO = '_'.charCodeAt(0);
 const NULL_CODE = 0;
+const NULL_TEXT = String.fromCharCode(LAST_DIGIT_ZERO + NULL_CODE);
 
-/** Stores each value as its difference from the one before: odd codes are 0, 1, 2… and even codes -1, -2… */
-function encodeColumn(values: readonly (number | null)[], scale: number): string {
-  let text = '';
-  let previousInteger = 0;
-  for (const value of values) {
-    let code = NULL_CODE;
-    if (value !== null) {
-      const integer = Math.round(value * scale);
-      const delta = integer - previousInteger;
-      code = delta < 0 ? -2 * delta : 2 * delta + 1;
-      if (!Number.isSafeInteger(code))
-        throw new RangeError(`value ${value} is not storable at scale ${scale}`);
-      previousInteger = integer;
-    }
-    for (; code >= RADIX; code = Math.floor(code / RADIX)) {
-      text += String.fromCharCode(INNER_DIGIT_ZERO + (code % RADIX));
-    }
-    text += String.fromCharCode(LAST_DIGIT_ZERO + code);
-  }
-  return text;
-}
-
-function decodeColumn(text: string, scale: number): (number | null)[] {
-  const values: (number | null)[] = [];
-  let integer = 0;
-  let code = 0;
-  let weight = 1;
-  for (let index = 0; index < text.length; index++) {
-    const charCode = text.charCodeAt(index);
-    if (charCode >= INNER_DIGIT_ZERO) {
-      code += (charCode - INNER_DIGIT_ZERO) * weight;
-      weight *= RADIX;
-      continue;
-    }
-    code += (charCode - LAST_DIGIT_ZERO) * weight;
-    integer += code % 2 === 0 ? -code / 2 : (code - 1) / 2;
-    values.push(code === NULL_CODE ? null : integer / scale);
-    code = 0;
-    weight = 1;
-  }
-  return values;
-}
+const FIELDS = Object.keys(SCALES) as (keyof TrackPoint)[];
 
 /** A sequence of integers of at most 11 digits, which hold 53 bits. */
 const COLUMN_PATTERN = /^(?:[_-~]{0,10}[0-O])*$/;
 
-/** Rounds to the resolution in SCALES. Encoding the result of decodePoints gives the same columns again. */
-export function encodePoints(points: readonly TrackPoint[]): EncodedPoints {
-  const encodeField = (field: keyof TrackPoint): string =>
-    encodeColumn(
-      points.map((point) => point[field]),
-      SCALES[field],
-    );
-  // Rounding first turns 359.99° into 0° instead of 360°.
-  const coursesDeg = points.map(({ courseDeg }) =>
-    courseDeg === null ? null : normalizeDegrees(Math.round(courseDeg * SCALES.courseDeg) / SCALES.courseDeg),
-  );
+/** Stores each value as its difference from the one before: odd codes are 0, 1, 2… and even codes -1, -2… */
+function encodeDelta(delta: number): string {
+  let code = delta < 0 ? -2 * delta : 2 * delta + 1;
+  if (!Number.isSafeInteger(code)) throw new RangeError(`delta ${delta} is not a storable integer`);
+  let text = '';
+  for (; code >= RADIX; code = Math.floor(code / RADIX)) {
+    text += String.fromCharCode(INNER_DIGIT_ZERO + (code % RADIX));
+  }
+  return text + String.fromCharCode(LAST_DIGIT_ZERO + code);
+}
+
+function mapFields<Value>(getValue: (field: keyof TrackPoint) => Value): Record<keyof TrackPoint, Value> {
+  return Object.fromEntries(FIELDS.map((field) => [field, getValue(field)])) as Record<
+    keyof TrackPoint,
+    Value
+  >;
+}
+
+export interface ChunkEncoder {
+  /** Rounds to the resolution in SCALES. Its cost does not depend on the points before. */
+  appendPoints(points: readonly TrackPoint[]): void;
+  getColumns(): EncodedPoints;
+}
+
+export function createChunkEncoder(): ChunkEncoder {
+  const columns = mapFields(() => '');
+  const lastIntegers = mapFields(() => 0);
+
+  function appendField(field: keyof TrackPoint, points: readonly TrackPoint[]): void {
+    const scale = SCALES[field];
+    // The remainder stores a course of 359.99° as 0° instead of 360°.
+    const modulus = field === 'courseDeg' ? 360 * scale : null;
+    let lastInteger = lastIntegers[field];
+    let text = '';
+    for (const point of points) {
+      const value = point[field];
+      if (value === null) {
+        text += NULL_TEXT;
+        continue;
+      }
+      const integer = modulus === null ? Math.round(value * scale) : Math.round(value * scale) % modulus;
+      text += encodeDelta(integer - lastInteger);
+      lastInteger = integer;
+    }
+    columns[field] += text;
+    lastIntegers[field] = lastInteger;
+  }
+
   return {
-    timestampMs: encodeField('timestampMs'),
-    segmentIndex: encodeField('segmentIndex'),
-    lat: encodeField('lat'),
-    lon: encodeField('lon'),
-    speedMps: encodeField('speedMps'),
-    courseDeg: encodeColumn(coursesDeg, SCALES.courseDeg),
-    accuracyM: encodeField('accuracyM'),
-    accelG: encodeField('accelG'),
-    rollDeg: encodeField('rollDeg'),
-    pitchDeg: encodeField('pitchDeg'),
+    appendPoints: (points) => FIELDS.forEach((field) => appendField(field, points)),
+    getColumns: () => ({ ...columns }),
   };
+}
+
+/** Encoding the result of decodePoints gives the same columns again. */
+export function encodePoints(points: readonly TrackPoint[]): EncodedPoints {
+  const encoder = createChunkEncoder();
+  encoder.appendPoints(points);
+  return encoder.getColumns();
+}
+
+/** `text` must match COLUMN_PATTERN. */
+function decodeColumn(text: string, scale: number): (number | null)[] {
+  const values: (number | null)[] = [];
+  const { length } = text;
+  let valueCount = 0;
+  let integer = 0;
+  let charIndex = 0;
+  while (charIndex < length) {
+    let charCode = text.charCodeAt(charIndex++);
+    let code = 0;
+    let weight = 1;
+    for (; charCode >= INNER_DIGIT_ZERO; charCode = text.charCodeAt(charIndex++)) {
+      code += (charCode - INNER_DIGIT_ZERO) * weight;
+      weight *= RADIX;
+    }
+    code += (charCode - LAST_DIGIT_ZERO) * weight;
+    integer += code % 2 === 1 ? (code - 1) / 2 : -code / 2;
+    values[valueCount++] = code === NULL_CODE ? null : integer / scale;
+  }
+  return values;
 }
 
 /** Returns null when a column is malformed, the columns differ in length, or a position is off the globe. */

@@ -1,4 +1,5 @@
 import type { TrackPoint } from '../../lib/model/trackPoint';
+import { createChunkEncoder, type ChunkEncoder } from '../../lib/track/chunkCodec';
 import type { TrackTotals } from '../../lib/track/trackStatistics';
 import type { Database } from '../../storage/database';
 import { MAX_POINTS_PER_CHUNK, writeTrackChunk } from '../../storage/trackRepository';
@@ -6,6 +7,7 @@ import { MAX_POINTS_PER_CHUNK, writeTrackChunk } from '../../storage/trackReposi
 interface BufferedChunk {
   index: number;
   points: TrackPoint[];
+  encoder: ChunkEncoder;
   totals: TrackTotals;
   isDirty: boolean;
 }
@@ -24,20 +26,21 @@ export interface ChunkWriter {
 export function createChunkWriter(database: Database, tripId: string, firstChunkIndex: number): ChunkWriter {
   let chunks: BufferedChunk[] = [];
 
+  function getOpenChunk(totals: TrackTotals): BufferedChunk {
+    const lastChunk = chunks.at(-1);
+    if (lastChunk && lastChunk.points.length < MAX_POINTS_PER_CHUNK) return lastChunk;
+    const index = lastChunk ? lastChunk.index + 1 : firstChunkIndex;
+    const chunk = { index, points: [], encoder: createChunkEncoder(), totals, isDirty: false };
+    chunks.push(chunk);
+    return chunk;
+  }
+
   return {
     appendPoint(point, totals) {
-      const openChunk = chunks.at(-1);
-      if (openChunk && openChunk.points.length < MAX_POINTS_PER_CHUNK) {
-        openChunk.points.push(point);
-        Object.assign(openChunk, { totals, isDirty: true });
-      } else {
-        chunks.push({
-          index: openChunk ? openChunk.index + 1 : firstChunkIndex,
-          points: [point],
-          totals,
-          isDirty: true,
-        });
-      }
+      const chunk = getOpenChunk(totals);
+      chunk.points.push(point);
+      chunk.encoder.appendPoints([point]);
+      Object.assign(chunk, { totals, isDirty: true });
     },
     updateTotals(totals) {
       const openChunk = chunks.at(-1);
@@ -48,7 +51,7 @@ export function createChunkWriter(database: Database, tripId: string, firstChunk
         // Cleared first, so that a point that arrives during the write marks the chunk again.
         chunk.isDirty = false;
         try {
-          await writeTrackChunk(database, tripId, chunk);
+          await writeTrackChunk(database, tripId, { ...chunk, columns: chunk.encoder.getColumns() });
         } catch (error) {
           chunk.isDirty = true;
           throw error;

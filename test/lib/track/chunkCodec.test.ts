@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import type { TrackPoint } from '../../../src/lib/model/trackPoint';
-import { decodePoints, encodePoints } from '../../../src/lib/track/chunkCodec';
+import { createChunkEncoder, decodePoints, encodePoints } from '../../../src/lib/track/chunkCodec';
 import { buildPoints } from '../../support/fixes';
 
 const SEED = { seed: 20270109 };
@@ -59,6 +59,17 @@ test('decoded points encode to the same columns', () => {
   fc.assert(
     fc.property(pointLists, (points) => {
       expect(encodePoints(roundTrip(points))).toEqual(encodePoints(points));
+    }),
+    SEED,
+  );
+});
+
+test('appending points one by one gives the same columns', () => {
+  fc.assert(
+    fc.property(pointLists, (points) => {
+      const encoder = createChunkEncoder();
+      points.forEach((point) => encoder.appendPoints([point]));
+      expect(encoder.getColumns()).toEqual(encodePoints(points));
     }),
     SEED,
   );
