@@ -16,7 +16,7 @@ interface GpsDependencies extends StoreContext {
   motion: MotionModule;
 }
 
-export interface GpsState {
+interface GpsState {
   access: LocationAccess;
   /** Null before the first fix, and after 5 s without a usable one. */
   reading: LiveReading | null;
