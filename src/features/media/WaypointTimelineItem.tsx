@@ -11,6 +11,7 @@ import { CONTROL_HEIGHT, RADIUS, SPACE } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
+import { NUMBER_DISC_SIZE, NumberDisc } from '../../ui/NumberDisc';
 import { PressableSurface } from '../../ui/PressableSurface';
 import { getWaypointTitle } from '../waypoints/waypointText';
 import { describeNote } from './describeNote';
@@ -19,7 +20,6 @@ import { useWaypointDetails } from './useWaypointDetails';
 
 const TILE_SIZE = 72;
 const TILE_GAP = 6;
-const MARKER_SIZE = 30;
 
 interface WaypointTimelineItemProps {
   trip: Trip;
@@ -106,9 +106,7 @@ export const WaypointTimelineItem = memo(function WaypointTimelineItem({
         style={styles.header}
       >
         <View style={styles.marker}>
-          <AppText variant="captionStrong" color="onFill" maxFontSizeMultiplier={1.1}>
-            {number}
-          </AppText>
+          <NumberDisc number={number} variant="waypoint" />
         </View>
         <View style={styles.headerText}>
           <AppText variant="bodyStrong" style={styles.title}>
@@ -147,19 +145,16 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.waypoint,
     backgroundColor: colors.surface,
   },
-  connector: { position: 'absolute', left: MARKER_SIZE / 2 - 1, width: 2, backgroundColor: colors.border },
+  connector: {
+    position: 'absolute',
+    left: NUMBER_DISC_SIZE / 2 - 1,
+    width: 2,
+    backgroundColor: colors.border,
+  },
   connectorAbove: { top: 0, height: MARKER_CENTER_Y },
   connectorBelow: { top: MARKER_CENTER_Y, bottom: 0 },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.md },
-  marker: {
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
-    marginTop: MARKER_CENTER_Y - MARKER_SIZE / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.waypoint,
-  },
+  marker: { marginTop: MARKER_CENTER_Y - NUMBER_DISC_SIZE / 2 },
   headerText: {
     flex: 1,
     flexDirection: 'row',
@@ -171,7 +166,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: SPACE.sm,
   },
   title: { flexShrink: 1 },
-  body: { marginLeft: MARKER_SIZE + SPACE.md },
+  body: { marginLeft: NUMBER_DISC_SIZE + SPACE.md },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
   tile: { minHeight: TILE_SIZE, borderRadius: RADIUS.thumbnail, backgroundColor: colors.tint },
   textTile: { width: 2 * TILE_SIZE + TILE_GAP, flexDirection: 'row', gap: 2, padding: TILE_GAP },

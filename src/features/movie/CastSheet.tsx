@@ -9,6 +9,7 @@ import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { useNativeViews } from '../../ui/nativeViews';
+import { NumberDisc } from '../../ui/NumberDisc';
 import { Sheet } from '../../ui/Sheet';
 
 const STEP_KEYS: Record<'ios' | 'android', MessageKey[]> = {
@@ -57,11 +58,7 @@ export function CastSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () =>
       <AppText color="mutedText">{translate(`playback.cast.${platform}.intro`)}</AppText>
       {STEP_KEYS[platform].map((stepKey, index) => (
         <View key={stepKey} accessible style={styles.row}>
-          <View style={styles.stepNumber}>
-            <AppText variant="bodyStrong" color="primary" maxFontSizeMultiplier={1.2}>
-              {index + 1}
-            </AppText>
-          </View>
+          <NumberDisc number={index + 1} variant="step" />
           <AppText style={styles.text}>{translate(stepKey)}</AppText>
         </View>
       ))}
@@ -74,13 +71,5 @@ export function CastSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () =>
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   text: { flex: 1 },
-  stepNumber: {
-    width: 32,
-    height: 32,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.tint,
-  },
   pickerFrame: { borderWidth: 1, borderColor: colors.outline, borderRadius: RADIUS.control },
 }));

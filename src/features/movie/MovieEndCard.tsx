@@ -21,6 +21,9 @@ import { useCloseScreen } from '../media/useCloseScreen';
 import { RouteThumbnail } from '../trips/RouteThumbnail';
 import { CROSS_FADE_MS } from './MovieStage';
 
+/** A longer name is set smaller, which keeps Replay in view. */
+const MAX_LARGE_NAME_LENGTH = 32;
+
 interface MovieEndCardProps extends TripMedia {
   topBarHeight: number;
   notice: ReactNode;
@@ -90,7 +93,11 @@ export function MovieEndCard({
               <AppText variant="label" color="primary">
                 {translate('playback.movie.end')}
               </AppText>
-              <AppText variant="title" role="heading" numberOfLines={3}>
+              <AppText
+                variant={trip.name.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}
+                role="heading"
+                numberOfLines={3}
+              >
                 {trip.name}
               </AppText>
               <AppText variant="caption" color="mutedText">

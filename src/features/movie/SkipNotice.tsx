@@ -1,17 +1,18 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useRuntime } from '../../hooks/useRuntime';
 import { translate } from '../../i18n/translate';
 import { SPACE } from '../../theme/metrics';
 import { Notice } from '../../ui/Notice';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 
 const NOTICE_DURATION_MS = 4000;
 
 /** Says that broken notes were passed over. */
 export function SkipNotice({ skippedCount }: { skippedCount: number }): ReactElement {
   const message = translate('playback.movie.skipped', { count: skippedCount });
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
   return <Notice tone="fair" icon="debug-step-over" message={message} />;
 }
 
