@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { SAMPLE_HOLESHOT_IDS } from '../../dev/samples/sampleHoleshotIds';
 import { SAMPLE_TRIP_IDS } from '../../dev/samples/sampleIds';
 import { changeScenario, pressButton, type LaunchOptions } from '../support/preview';
 import { defineScreenState } from '../support/screenshots';
@@ -97,6 +98,20 @@ defineScreenState('import-export-android-unavailable', {
 
 defineScreenState('export-picker', { launch, reachState: (page) => pressButton(page, 'Export a trip') });
 
+defineScreenState('export-picker-search', {
+  launch,
+  async reachState(page) {
+    await page.evaluate(async (tripId) => {
+      const { trips } = window.wakereel!.runtime;
+      for (const name of ['Bay run', 'Evening bay run', 'Pittwater']) {
+        await trips.addTrip({ ...trips.findTrip(tripId)!, id: crypto.randomUUID(), name });
+      }
+    }, SAMPLE_TRIP_IDS.slalom);
+    await pressButton(page, 'Export a trip');
+    await page.getByLabel('Search by name').fill('run');
+  },
+});
+
 defineScreenState('export-picker-empty', {
   launch: { screen: 'ImportExport' },
   reachState: (page) => pressButton(page, 'Export a holeshot'),
@@ -110,7 +125,7 @@ defineScreenState('export-holeshot', {
   launch,
   async reachState(page) {
     await pressButton(page, 'Export a holeshot');
-    await page.getByRole('dialog').getByRole('button').last().click();
+    await pressButton(page, '21-pitch three-blade');
     await page.getByText('Wakereel package').waitFor();
   },
 });
@@ -172,6 +187,35 @@ defineScreenState('import-done', {
     await exportTrip(page, SAMPLE_TRIP_IDS.harbour);
     await pressButton(page, /^Import .*\.zip$/);
     await page.getByText('Trip imported').waitFor();
+  },
+});
+
+defineScreenState('import-holeshot-done', {
+  launch,
+  async reachState(page) {
+    await page.evaluate(async (id) => {
+      const { packages, holeshots } = window.wakereel!.runtime;
+      await packages.exportFile({ type: 'holeshot', id }, 'zip');
+      await holeshots.removeHoleshot(id);
+    }, SAMPLE_HOLESHOT_IDS.threeBlade);
+    await pressButton(page, /^Import .*\.zip$/);
+    await page.getByText('Holeshot imported').waitFor();
+  },
+});
+
+defineScreenState('import-missing-media', {
+  launch,
+  async reachState(page) {
+    await exportTrip(page, SAMPLE_TRIP_IDS.harbour);
+    await page.evaluate(async (tripId) => {
+      const { runtime, services } = window.wakereel!;
+      const { listEntries } = services.archiver;
+      services.archiver.listEntries = async (path) =>
+        (await listEntries(path)).filter(({ name }) => !name.endsWith('.m4a'));
+      await runtime.trips.removeTrip(tripId);
+    }, SAMPLE_TRIP_IDS.harbour);
+    await pressButton(page, /^Import .*\.zip$/);
+    await page.getByText(/missing from the file/).waitFor();
   },
 });
 

@@ -8,6 +8,7 @@ import type { ExportFormat } from '../../lib/package/fileNames';
 import type { ExportResult } from '../../store/packages/createPackageModule';
 import type { PackageSubject } from '../../store/packages/packageContext';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
@@ -55,16 +56,18 @@ function ExportSummary({ result, directoryView, onDone }: ExportSummaryProps): R
         />
       )}
       {unreadableRecordCount > 0 && (
-        <Notice tone="fair" icon="alert-outline" message={translate('packages.export.damagedTrack')} />
+        <Notice tone="fair" icon="alert-outline" message={translate('packages.export.damagedRecords')} />
       )}
-      <Button
-        label={translate('packages.share.action')}
-        icon="share-variant-outline"
-        variant="primary"
-        isBusy={isSharing}
-        onPress={shareFile}
-      />
-      <Button label={translate('common.done')} onPress={onDone} />
+      <ButtonRow>
+        <Button
+          label={translate('packages.share.action')}
+          icon="share-variant-outline"
+          variant="primary"
+          isBusy={isSharing}
+          onPress={shareFile}
+        />
+        <Button label={translate('common.done')} onPress={onDone} />
+      </ButtonRow>
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useTrip } from '../../hooks/useTrip';
 import { translate } from '../../i18n/translate';
 import type { ImportResult } from '../../store/packages/importArchive';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
@@ -65,12 +66,14 @@ export function ImportSheet({ packageImport }: { packageImport: PackageImport })
       {state.status === 'succeeded' && (
         <>
           <ImportSummary result={state.result} />
-          <Button
-            label={translate(`packages.import.open.${state.result.type}`)}
-            variant="primary"
-            onPress={() => packageImport.openImported(state.result)}
-          />
-          <Button label={translate('common.done')} onPress={closeSheet} />
+          <ButtonRow>
+            <Button
+              label={translate(`packages.import.open.${state.result.type}`)}
+              variant="primary"
+              onPress={() => packageImport.openImported(state.result)}
+            />
+            <Button label={translate('common.done')} onPress={closeSheet} />
+          </ButtonRow>
         </>
       )}
       {state.status === 'failed' && (

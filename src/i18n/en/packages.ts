@@ -49,7 +49,7 @@ export const packages = {
       one: '1 photo, video or voice memo is no longer on this phone, so it was left out.',
       other: '%{count} photos, videos or voice memos are no longer on this phone, so they were left out.',
     },
-    damagedTrack: 'Part of this route could not be read, so it was left out.',
+    damagedRecords: 'Part of this trip could not be read, so it was left out.',
   },
   share: {
     action: 'Share file',
@@ -60,7 +60,7 @@ export const packages = {
   directory: {
     heading: 'Exported files',
     location: {
-      ios: 'In the Files app, under On My iPhone › Wakereel',
+      ios: 'In the Files app, under Wakereel',
       android: 'In the folder %{path}',
       unnamed: 'In the folder that you chose',
     },
@@ -81,7 +81,7 @@ export const packages = {
   computer: {
     heading: 'From a computer',
     ios: {
-      connect: 'Connect this iPhone with a cable and unlock it.',
+      connect: 'Connect this device with a cable and unlock it.',
       open: 'Select it in Finder (on Windows, in Apple Devices), then open Files › Wakereel.',
       copy: 'Drag files out to keep them, or drag a package in and import it here. Leave the media folder as it is.',
     },

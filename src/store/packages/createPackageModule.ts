@@ -67,6 +67,7 @@ export function createPackageModule(dependencies: PackageDependencies): PackageM
   const directoryStore = createDirectoryStore(dependencies);
   // The archiver runs one call at a time, and two imports must not claim the same id.
   const enqueue = pLimit(1);
+  const enqueueShare = pLimit(1);
 
   function runTask<Result>(
     options: TaskOptions,
@@ -88,7 +89,13 @@ export function createPackageModule(dependencies: PackageDependencies): PackageM
 
   async function copyDirectoryFile(file: DirectoryFile, destination: FilePath): Promise<void> {
     checkFreeSpace(services, file.sizeBytes);
-    await exportDirectory.copyFile(file.uri, destination);
+    try {
+      await exportDirectory.copyFile(file.uri, destination);
+    } catch (error) {
+      // A computer may have removed the file since it was listed.
+      await directoryStore.refreshDirectory();
+      throw error;
+    }
   }
 
   async function exportFile(
@@ -129,6 +136,13 @@ export function createPackageModule(dependencies: PackageDependencies): PackageM
     }
   }
 
+  async function shareFile(file: DirectoryFile): Promise<void> {
+    const path: FilePath = `${OUTBOX_DIRECTORY}/${sanitizeFileName(file.name)}`;
+    await files.remove(OUTBOX_DIRECTORY);
+    await copyDirectoryFile(file, path);
+    await services.fileSharer.shareFile(path, MIME_TYPES[getExportFormat(file.name) ?? 'zip']);
+  }
+
   const importPackage: PackageModule['importPackage'] = (path, options = {}) =>
     runTask(options, (task) => importArchive(dependencies, path, { ...options, ...task }));
 
@@ -152,11 +166,6 @@ export function createPackageModule(dependencies: PackageDependencies): PackageM
         onPicked?.(fileName);
         return importPackage(`${directory}/package.zip`, options);
       }),
-    async shareFile(file) {
-      const path: FilePath = `${OUTBOX_DIRECTORY}/${sanitizeFileName(file.name)}`;
-      await files.remove(OUTBOX_DIRECTORY);
-      await copyDirectoryFile(file, path);
-      await services.fileSharer.shareFile(path, MIME_TYPES[getExportFormat(file.name) ?? 'zip']);
-    },
+    shareFile: (file) => enqueueShare(() => shareFile(file)),
   };
 }

@@ -34,6 +34,11 @@ export function getSavedTrip({ trips }: PackageDependencies, tripId: string): Tr
   return trip;
 }
 
+/** Counts the damaged waypoints and notes of a trip whose waypoints have been loaded. */
+export function countUnreadableRecords({ waypoints }: PackageDependencies, tripId: string): number {
+  return waypoints.state.getState().contentByTripId[tripId]?.unreadableCount ?? 0;
+}
+
 export async function collectPackageContent(
   dependencies: PackageDependencies,
   trip: Trip,

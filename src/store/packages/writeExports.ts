@@ -12,7 +12,7 @@ import { MANIFEST_FILE_NAME } from '../../lib/package/manifest';
 import { checkEntryCount, checkManifestSize, checkPointCount } from '../../lib/package/packageLimits';
 import type { TrackFormatter } from '../../lib/package/trackFormatter';
 import { readTrackInBatches } from '../../storage/trackRepository';
-import { collectPackageContent, getSavedTrip } from './packageContent';
+import { collectPackageContent, countUnreadableRecords, getSavedTrip } from './packageContent';
 import { checkFreeSpace, type PackageDependencies, type PackageTask } from './packageContext';
 
 // Sizes of one point, for estimates.
@@ -26,7 +26,7 @@ const MEDIA_BYTES_PER_POINT = 1000;
 export interface Omissions {
   /** Notes whose file is no longer on the phone. */
   missingMediaCount: number;
-  /** Damaged chunks of the track. */
+  /** Damaged track chunks, waypoints and notes. */
   unreadableRecordCount: number;
 }
 
@@ -40,14 +40,15 @@ export async function estimateTripPackageSize(
 }
 
 async function writeTrackDocument(
-  { services: { files }, database }: PackageDependencies,
+  dependencies: PackageDependencies,
   { trip, formatter, path }: { trip: Trip; formatter: TrackFormatter; path: FilePath },
   { onProgress, signal }: TaskOptions,
 ): Promise<{ pointCount: number; unreadableRecordCount: number }> {
+  const { files } = dependencies.services;
   const awaitCheckpoint = createCheckpoint(signal);
-  const counts = { pointCount: 0, unreadableRecordCount: 0 };
+  const counts = { pointCount: 0, unreadableRecordCount: countUnreadableRecords(dependencies, trip.id) };
   await files.appendText(path, formatter.startText);
-  await readTrackInBatches(database, trip.id, async ({ points, unreadableChunkCount }) => {
+  await readTrackInBatches(dependencies.database, trip.id, async ({ points, unreadableChunkCount }) => {
     await awaitCheckpoint();
     await files.appendText(path, formatter.formatBatch(points));
     counts.pointCount += points.length;

@@ -103,6 +103,21 @@ test('a damaged chunk of the track is counted', async () => {
   expect((await exportTrip(app, subject.id)).unreadableRecordCount).toBe(1);
 });
 
+test('a damaged note is counted', async () => {
+  const seed = buildTripSeed();
+  const { app, subject } = await launchWithTrip(seed);
+  app.services.disk.valuesByKey.set(`trips/${subject.id}/notes/${seed.notes[1]!.id}`, '{');
+  expect((await exportTrip(app, subject.id)).unreadableRecordCount).toBe(1);
+});
+
+test('a file that has gone leaves the list when its import fails', async () => {
+  const { app, subject } = await launchWithTrip();
+  const { file } = await exportTrip(app, subject.id);
+  await app.services.files.remove(file.uri as FilePath);
+  await expect(app.runtime.packages.importDirectoryFile(file)).rejects.toThrow();
+  expect(app.runtime.packages.state.getState()).toMatchObject({ files: [] });
+});
+
 test('the estimate of a package counts its media', async () => {
   const seed = buildTripSeed();
   const { app, subject } = await launchWithTrip(seed);
