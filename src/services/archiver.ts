@@ -2,7 +2,7 @@ import type { TaskOptions } from '../lib/async/task';
 import type { FilePath } from '../lib/model/filePath';
 import type { ArchiveEntry } from '../lib/package/archiveLayout';
 
-export interface Extraction {
+interface Extraction {
   entryName: string;
   destination: FilePath;
 }

@@ -126,7 +126,7 @@ export async function exportSeed(seed = buildTripSeed()) {
 }
 
 /** Puts the file on the disk directly, so that it passes no injected fault. */
-export function storePackageFile({ services }: HeadlessApp, bytes: Bytes): FilePath {
+function storePackageFile({ services }: HeadlessApp, bytes: Bytes): FilePath {
   const path: FilePath = `cache/downloads/${randomUUID()}.zip`;
   services.disk.partsByPath.set(path, [new Blob([bytes])]);
   return path;
