@@ -34,7 +34,7 @@ import {
 /** Holds the last shared file until the next one, because Android's receiving app reads it after the sheet closes. */
 const OUTBOX_DIRECTORY: FilePath = `${TEMPORARY_DIRECTORY}/outbox`;
 
-export interface BuiltPackage extends Omissions {
+interface BuiltPackage extends Omissions {
   path: FilePath;
   sizeBytes: number;
 }
