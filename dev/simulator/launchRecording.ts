@@ -12,6 +12,7 @@ export function convertLogToRecording(log: LaunchLog, originMs: number): RunReco
   const fixes = log.fixes.map(({ timestampMs, speedMps, lat, lon }) => ({
     tS: toSeconds(timestampMs),
     speedMps: speedMps ?? 0,
+    isSpeedMeasured: speedMps !== null,
     lat,
     lon,
   }));

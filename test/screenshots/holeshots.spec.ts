@@ -204,3 +204,30 @@ defineScreenState('holeshot-result-unreadable', {
     await page.getByRole('button', { name: 'Retry' }).waitFor();
   },
 });
+
+defineScreenState('holeshot-result-trip-paused', {
+  launch: { ...SAMPLES, timeScale: 3 },
+  async reachState(page) {
+    await armDuringTrip(page);
+    await pressButton(page, 'Pause Trip');
+    await completeRun(page);
+  },
+});
+
+defineScreenState('holeshots-long-name', {
+  launch: SAMPLES,
+  isMain: true,
+  async reachState(page) {
+    const name = 'Stainless four-blade, 14.25 by 21 pitch, vents open, with the engine two holes up'.slice(
+      0,
+      80,
+    );
+    await page.evaluate(
+      (run) => window.wakereel!.runtime.holeshots.updateDetails(run.id, { name: run.name }),
+      { id: fourBlade, name },
+    );
+    await openTab(page, 'Holeshots');
+    await pressButton(page, 'Compare');
+    await page.getByRole('checkbox').first().click();
+  },
+});

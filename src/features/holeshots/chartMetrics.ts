@@ -7,7 +7,13 @@ import type { HoleshotSample } from '../../lib/model/holeshot';
 import { convertSpeedFromMps, type SpeedUnit } from '../../lib/units/speed';
 import type { ChartPoint } from '../../ui/charts/chartGeometry';
 import type { XAxis } from '../../ui/charts/ChartPlot';
-import { convertRunDistance, describeAcceleration, describeRunDistance, formatRunTime } from './holeshotText';
+import {
+  convertRunDistance,
+  describeAcceleration,
+  describeRunDistance,
+  formatRunTime,
+  NO_MEASUREMENT,
+} from './holeshotText';
 
 export const METRIC_NAMES = ['speed', 'acceleration', 'distance'] as const;
 export type MetricName = (typeof METRIC_NAMES)[number];
@@ -45,24 +51,16 @@ export function formatMetricTitle(name: MetricName, unit: SpeedUnit): string {
   });
 }
 
-/** The value at `tS`, or a dash after the end of the run. */
-export function formatMetricAt(
+export function describeMetricAt(
   name: MetricName,
   samples: readonly HoleshotSample[],
   tS: number,
   unit: SpeedUnit,
-): string {
-  if (tS > (samples.at(-1)?.tS ?? 0)) return translate('common.noValue');
+): Measurement {
+  if (tS > (samples.at(-1)?.tS ?? 0)) return NO_MEASUREMENT;
   const { field, describeValue } = METRICS[name];
-  return joinMeasurement(
-    describeValue(
-      interpolateValue(
-        createSeries(samples, (sample) => sample[field]),
-        tS,
-      ),
-      unit,
-    ),
-  );
+  const series = createSeries(samples, (sample) => sample[field]);
+  return describeValue(interpolateValue(series, tS), unit);
 }
 
 export function formatCursorTime(tS: number): string {

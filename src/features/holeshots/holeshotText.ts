@@ -6,6 +6,8 @@ import { roundValue } from '../../lib/holeshot/runSamples';
 import type { Holeshot } from '../../lib/model/holeshot';
 import { convertSpeedFromMps, type SpeedUnit } from '../../lib/units/speed';
 
+export const NO_MEASUREMENT: Measurement = { value: translate('common.noValue'), unit: '' };
+
 /** "30", or "48.3" for a speed that is round in another unit. */
 function formatRoundSpeedValue(speedMps: number, unit: SpeedUnit): string {
   return String(roundValue(convertSpeedFromMps(speedMps, unit), 1));
@@ -33,7 +35,7 @@ export function formatMilestonesTitle(unit: SpeedUnit): string {
 
 /** Tenths of a second, or a dash without a unit. */
 export function describeRunTime(timeS: number | undefined): Measurement {
-  if (timeS === undefined) return { value: translate('common.noValue'), unit: '' };
+  if (timeS === undefined) return NO_MEASUREMENT;
   return { value: roundValue(timeS, 1).toFixed(1), unit: translate('common.unit.seconds') };
 }
 
@@ -51,7 +53,7 @@ export function convertRunDistance(distanceM: number, unit: SpeedUnit): number {
 }
 
 export function describeRunDistance(distanceM: number | undefined, unit: SpeedUnit): Measurement {
-  if (distanceM === undefined) return { value: translate('common.noValue'), unit: '' };
+  if (distanceM === undefined) return NO_MEASUREMENT;
   return {
     value: convertRunDistance(distanceM, unit).toFixed(0),
     unit: translate(`holeshots.distanceUnit.${unit}`),

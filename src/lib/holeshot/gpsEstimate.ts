@@ -68,15 +68,17 @@ export function insertLevelOffPoint(points: readonly SpeedPoint[], targetSpeedMp
   return [...points.slice(0, index), { tS, speedMps: after.speedMps }, ...points.slice(index)];
 }
 
-/** Whether a fix is missing between the launch and the target, or the receiver repeated a speed there. */
+/** Whether a fix between the launch and the target is missing, repeats a speed or has no measured speed. */
 function hasDefectiveFix(fixes: readonly SpeedFix[], launchS: number, targetSpeedMps: number): boolean {
-  const targetS = fixes.find(({ speedMps }) => speedMps >= targetSpeedMps)?.tS ?? Infinity;
-  return pairs(fixes).some(
-    ([start, end]) =>
-      end.tS > launchS &&
-      end.tS <= targetS &&
-      (end.tS - start.tS > MAX_FIX_INTERVAL_S || (end.speedMps === start.speedMps && targetS < Infinity)),
-  );
+  const targetS = fixes.find(({ speedMps }) => speedMps >= targetSpeedMps)?.tS ?? launchS;
+  return pairs(fixes)
+    .filter(([, fix]) => fix.tS > launchS && fix.tS <= targetS)
+    .some(
+      ([previous, fix]) =>
+        fix.tS - previous.tS > MAX_FIX_INTERVAL_S ||
+        fix.speedMps === previous.speedMps ||
+        !fix.isSpeedMeasured,
+    );
 }
 
 /** Estimates the speed from the fixes alone. The receiver's lag shifts launch and target alike, so it cancels. */

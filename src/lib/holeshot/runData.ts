@@ -17,6 +17,8 @@ export const IDLE_WINDOW_S = 5;
 export interface SpeedFix extends Coordinates {
   tS: number;
   speedMps: number;
+  /** False when the speed is derived from two positions. */
+  isSpeedMeasured: boolean;
 }
 
 export interface InertialSample {

@@ -7,6 +7,8 @@ import { convertSpeedFromMps, convertSpeedToMps, type SpeedUnit } from '../units
 const MILESTONE_STEPS: Record<SpeedUnit, number> = { kn: 5, mph: 10, kmh: 10 };
 /** A round speed this close below the target, in its own unit, is the target. */
 const MILESTONE_TOLERANCE = 0.05;
+/** Each divides into five labelled steps, which keeps the dial's labels clear of its digits. */
+const DIAL_FULL_SCALES = [10, 25, 50, 100, 200];
 /** Gives 0–30 for 50 km/h, and 0–20 for 30 mph. */
 const KEY_MILESTONE_FRACTION = 0.6;
 
@@ -56,4 +58,11 @@ export function findKeyMilestoneSpeed(targetSpeedMps: number, unit: SpeedUnit): 
   const idealSpeedMps = targetSpeedMps * KEY_MILESTONE_FRACTION;
   const speedsMps = listMilestoneSpeeds(targetSpeedMps, unit);
   return least(speedsMps, (speedMps) => Math.abs(speedMps - idealSpeedMps)) ?? null;
+}
+
+/** The smallest full scale of the dial that holds the target. */
+export function selectDialScaleMps(targetSpeedMps: number, unit: SpeedUnit): number | undefined {
+  return DIAL_FULL_SCALES.map((speed) => convertSpeedToMps(speed, unit)).find(
+    (scaleMps) => scaleMps >= targetSpeedMps,
+  );
 }

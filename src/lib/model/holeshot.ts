@@ -31,7 +31,7 @@ export const holeshotSchema = z.object({
   targetSpeedMps: speedSchema.positive(),
   endReason: z.enum(['target', 'timeout', 'manual']),
   /** The time to the target, or to the end of a run that missed it. */
-  durationS: elapsedTimeSchema,
+  durationS: elapsedTimeSchema.positive(),
   distanceM: nonNegativeSchema,
   maxSpeedMps: speedSchema,
   peakAccelG: nonNegativeSchema,

@@ -93,8 +93,8 @@ export function startRunSession(
     cancelGpsLossTimer = clock.startTimer(() => interruptRun('gpsLost'), GPS_LOSS_TIMEOUT_MS);
   }
 
-  function receiveFix({ timestampMs, speedMps, lat, lon }: FilteredFix): void {
-    tracker.addFix({ tS: toSeconds(timestampMs), speedMps, lat, lon }, getNowS());
+  function receiveFix({ timestampMs, speedMps, isSpeedMeasured, lat, lon }: FilteredFix): void {
+    tracker.addFix({ tS: toSeconds(timestampMs), speedMps, isSpeedMeasured, lat, lon }, getNowS());
     restartGpsLossTimer();
     publishStatus();
   }

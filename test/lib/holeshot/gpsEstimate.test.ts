@@ -45,6 +45,11 @@ test.each([
   ['a fix missing during the run', [0, 0, 2, 5, null, 11], true],
   ['a fix missing before the launch', [0, null, 0, 2, 5, 8, 11], false],
   ['a repeated speed', [0, 0, 2, 5, 5, 11], true],
-])('with %s, isApproximate is as expected', (_name, speedsMps, expected) => {
+])('isApproximate reflects %s', (_name, speedsMps, expected) => {
   expect(estimateFromGps(buildSpeedFixes(speedsMps), 10).isApproximate).toBe(expected);
+});
+
+test('speeds derived from positions make the estimate approximate', () => {
+  const fixes = buildSpeedFixes([0, 0, 2, 5, 8, 11]).map((fix) => ({ ...fix, isSpeedMeasured: false }));
+  expect(estimateFromGps(fixes, 10).isApproximate).toBe(true);
 });

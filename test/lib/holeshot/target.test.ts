@@ -8,6 +8,7 @@ import {
   getTargetRange,
   getTargetSpeedMps,
   listMilestoneSpeeds,
+  selectDialScaleMps,
 } from '../../../src/lib/holeshot/target';
 import { convertSpeedFromMps, convertSpeedToMps, SPEED_UNITS } from '../../../src/lib/units/speed';
 
@@ -60,4 +61,11 @@ test.each([
 
 test('the lowest target has no key milestone', () => {
   expect(findKeyMilestoneSpeed(convertSpeedToMps(10, 'kmh'), 'kmh')).toBeNull();
+});
+
+test.each([
+  [25, 25],
+  [27, 50],
+])('a target of %d kn gets a dial up to %d kn', (target, expected) => {
+  expect(selectDialScaleMps(convertSpeedToMps(target, 'kn'), 'kn')).toBe(convertSpeedToMps(expected, 'kn'));
 });

@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSetting } from '../../../hooks/useSetting';
+import { joinMeasurement } from '../../../i18n/measurements';
 import { translate } from '../../../i18n/translate';
 import type { HoleshotWithSamples } from '../../../lib/model/holeshot';
 import { SPACE } from '../../../theme/metrics';
@@ -11,8 +12,8 @@ import { LineChart } from '../../../ui/charts/LineChart';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import {
   buildMetricLine,
+  describeMetricAt,
   formatCursorTime,
-  formatMetricAt,
   formatMetricTitle,
   METRIC_NAMES,
   summarizeMetric,
@@ -37,7 +38,7 @@ export function CompareChart({ runs }: { runs: readonly HoleshotWithSamples[] })
   );
   const cursorTime = cursorS === null ? undefined : formatCursorTime(cursorS);
   const cursorValues =
-    cursorS === null ? [] : runs.map(({ samples }) => formatMetricAt(metricName, samples, cursorS, unit));
+    cursorS === null ? [] : runs.map(({ samples }) => describeMetricAt(metricName, samples, cursorS, unit));
   const summary = runs.map(
     ({ holeshot, samples }) => `${holeshot.name}: ${summarizeMetric(metricName, samples, unit)}`,
   );
@@ -60,7 +61,7 @@ export function CompareChart({ runs }: { runs: readonly HoleshotWithSamples[] })
           xAxis={TIME_AXIS}
           summary={summary.join('. ')}
           cursorX={cursorS}
-          cursorText={cursorTime && `${cursorValues.join(', ')} ${cursorTime}`}
+          cursorText={cursorTime && `${cursorValues.map(joinMeasurement).join(', ')} ${cursorTime}`}
           onCursorChange={setCursorS}
           height={CHART_HEIGHT}
         />
@@ -70,7 +71,7 @@ export function CompareChart({ runs }: { runs: readonly HoleshotWithSamples[] })
               {translate('holeshots.chart.scrubHint')}
             </AppText>
           )}
-          {cursorValues.map((value, index) => (
+          {cursorValues.map(({ value }, index) => (
             <View key={index} style={styles.readout}>
               <LineSwatch runIndex={index} />
               <AppText variant="captionStrong">{value}</AppText>

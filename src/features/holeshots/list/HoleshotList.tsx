@@ -7,6 +7,7 @@ import { useRuntime } from '../../../hooks/useRuntime';
 import { useSetting } from '../../../hooks/useSetting';
 import { translate } from '../../../i18n/translate';
 import { findBestRuns, MAX_COMPARED_RUN_COUNT } from '../../../lib/holeshot/comparison';
+import { getTargetKey } from '../../../lib/holeshot/target';
 import type { HoleshotRecord } from '../../../storage/holeshotRepository';
 import { SPACE } from '../../../theme/metrics';
 import { SectionHeading } from '../../../ui/SectionHeading';
@@ -55,10 +56,7 @@ export function HoleshotList({ selection }: { selection: CompareSelection }): Re
       })),
     [records],
   );
-  const bestRuns = useMemo(
-    () => new Set(findBestRuns(records.map(({ holeshot }) => holeshot)).values()),
-    [records],
-  );
+  const bestRuns = useMemo(() => findBestRuns(records.map(({ holeshot }) => holeshot)), [records]);
   const openRun = useCallback(
     (holeshotId: string) => navigation.navigate('HoleshotResult', { holeshotId }),
     [navigation],
@@ -73,7 +71,7 @@ export function HoleshotList({ selection }: { selection: CompareSelection }): Re
     return (
       <HoleshotRow
         record={record}
-        isBest={bestRuns.has(record.holeshot)}
+        bestRun={bestRuns.get(getTargetKey(record.holeshot.targetSpeedMps))}
         isSelected={isSelected}
         isDisabled={!isSelected && selectedIds?.length === MAX_COMPARED_RUN_COUNT}
         onPress={selectedIds ? toggleRun : openRun}
@@ -99,5 +97,5 @@ export function HoleshotList({ selection }: { selection: CompareSelection }): Re
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: SPACE.lg, gap: SPACE.sm },
+  content: { flexGrow: 1, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xs, gap: SPACE.sm },
 });

@@ -5,6 +5,7 @@ import { useRuntime } from '../../../hooks/useRuntime';
 import { useSetting } from '../../../hooks/useSetting';
 import { describeSpeed } from '../../../i18n/measurements';
 import { translate } from '../../../i18n/translate';
+import type { Holeshot } from '../../../lib/model/holeshot';
 import type { HoleshotRecord } from '../../../storage/holeshotRepository';
 import { SPACE } from '../../../theme/metrics';
 import { createThemedStyles } from '../../../theme/theme';
@@ -20,10 +21,13 @@ import { useRemoveHoleshot } from '../useRemoveHoleshot';
 import { Sparkline } from './Sparkline';
 
 const SPARKLINE_SIZE = 72;
+/** Runs to one target share a time axis this much longer than the best, so a faster run draws steeper. */
+const TIME_AXIS_RATIO = 1.35;
 
 interface HoleshotRowProps {
   record: HoleshotRecord;
-  isBest: boolean;
+  /** The fastest saved run to the same target. */
+  bestRun: Holeshot | undefined;
   /** Null outside compare mode. */
   isSelected: boolean | null;
   isDisabled: boolean;
@@ -31,13 +35,14 @@ interface HoleshotRowProps {
 }
 
 export const HoleshotRow = memo(function HoleshotRow(props: HoleshotRowProps): ReactElement {
-  const { record, isBest, isSelected, isDisabled, onPress } = props;
+  const { record, bestRun, isSelected, isDisabled, onPress } = props;
   const { holeshot, sparklineMps } = record;
   const styles = useStyles();
   const unit = useSetting('units');
   const time = useRuntime().formatDate(holeshot.startedAt, holeshot.utcOffsetMinutes, 'time');
   const hasReachedTarget = holeshot.endReason === 'target';
-  const bestLabel = isBest && translate('holeshots.list.best');
+  const timeAxisS = bestRun ? bestRun.durationS * TIME_AXIS_RATIO : holeshot.durationS;
+  const bestLabel = holeshot === bestRun && translate('holeshots.list.best');
   const approximateLabel = holeshot.isApproximate && translate('holeshots.approximate');
   const deleteRun = useRemoveHoleshot(holeshot, 'delete');
 
@@ -59,6 +64,7 @@ export const HoleshotRow = memo(function HoleshotRow(props: HoleshotRowProps): R
         <Sparkline
           speedsMps={sparklineMps}
           targetSpeedMps={holeshot.targetSpeedMps}
+          lengthFraction={Math.min(1, holeshot.durationS / timeAxisS)}
           width={SPARKLINE_SIZE}
           height={SPARKLINE_SIZE}
         />

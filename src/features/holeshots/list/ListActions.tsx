@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { translate } from '../../../i18n/translate';
 import { Button } from '../../../ui/Button';
 import { ButtonRow } from '../../../ui/ButtonRow';
+import { useIsLandscape } from '../../../ui/useIsLandscape';
 import { useIsNarrow } from '../../../ui/useIsNarrow';
 import { StartHoleshotButton } from '../StartHoleshotButton';
 import { useSavedRecords } from '../useHoleshots';
@@ -12,7 +13,9 @@ import type { CompareSelection } from './useCompareSelection';
 export function ListActions({ selection }: { selection: CompareSelection }): ReactElement {
   const { selectedIds, startSelection, endSelection } = selection;
   const navigation = useNavigation();
-  const size = useIsNarrow() ? 'compact' : 'regular';
+  const isNarrow = useIsNarrow();
+  const isLandscape = useIsLandscape();
+  const size = isNarrow || isLandscape ? 'compact' : 'regular';
   const canCompare = useSavedRecords().length > 1;
 
   if (!selectedIds) {

@@ -16,15 +16,24 @@ interface SparklineProps {
   speedsMps: readonly number[];
   /** The top of the scale, so that a run that missed it ends lower. */
   targetSpeedMps: number;
+  /** The part of the width that the line takes, in (0, 1]. */
+  lengthFraction?: number;
   width: number;
   height: number;
 }
 
 /** Decorative: its row says the same in words. */
-export function Sparkline({ speedsMps, targetSpeedMps, width, height }: SparklineProps): ReactElement {
+export function Sparkline({
+  speedsMps,
+  targetSpeedMps,
+  lengthFraction = 1,
+  width,
+  height,
+}: SparklineProps): ReactElement {
   const { colors } = useTheme();
   const padding = height * PADDING_FRACTION;
-  const getX = scaleLinear([0, speedsMps.length - 1], [padding, width - padding]);
+  const endX = padding + lengthFraction * (width - 2 * padding);
+  const getX = scaleLinear([0, speedsMps.length - 1], [padding, endX]);
   const getY = scaleLinear([0, Math.max(targetSpeedMps, max(speedsMps) ?? 0)], [height - padding, padding]);
   const buildArea = area<number>(
     (_speed, index) => getX(index),
@@ -43,7 +52,7 @@ export function Sparkline({ speedsMps, targetSpeedMps, width, height }: Sparklin
           strokeWidth={2.5}
           strokeLinecap="round"
         />
-        <Circle cx={width - padding} cy={getY(speedsMps.at(-1) ?? 0)} r={4} fill={colors.waypoint} />
+        <Circle cx={endX} cy={getY(speedsMps.at(-1) ?? 0)} r={4} fill={colors.waypoint} />
       </Svg>
     </View>
   );

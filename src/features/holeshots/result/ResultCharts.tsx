@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { useSetting } from '../../../hooks/useSetting';
+import { joinMeasurement } from '../../../i18n/measurements';
 import type { HoleshotSample, Milestone } from '../../../lib/model/holeshot';
 import { convertSpeedFromMps } from '../../../lib/units/speed';
 import { ChartCard } from '../../../ui/charts/ChartCard';
@@ -8,8 +9,8 @@ import type { ChartMarker } from '../../../ui/charts/chartGeometry';
 import { LineChart } from '../../../ui/charts/LineChart';
 import {
   buildMetricLine,
+  describeMetricAt,
   formatCursorTime,
-  formatMetricAt,
   formatMetricTitle,
   METRIC_NAMES,
   summarizeMetric,
@@ -42,7 +43,10 @@ function MetricChart({
   const readout =
     cursorS === null
       ? null
-      : { value: formatMetricAt(metricName, samples, cursorS, unit), detail: formatCursorTime(cursorS) };
+      : {
+          value: joinMeasurement(describeMetricAt(metricName, samples, cursorS, unit)),
+          detail: formatCursorTime(cursorS),
+        };
 
   return (
     <ChartCard title={formatMetricTitle(metricName, unit)} {...readout}>

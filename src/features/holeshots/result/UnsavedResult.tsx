@@ -9,15 +9,19 @@ import { SPACE } from '../../../theme/metrics';
 import { Button } from '../../../ui/Button';
 import { ScreenLayout } from '../../../ui/ScreenLayout';
 import { TextField } from '../../../ui/TextField';
+import { useIsLandscape } from '../../../ui/useIsLandscape';
 import { useRemoveHoleshot } from '../useRemoveHoleshot';
 import { FormScrollView } from './FormScrollView';
 import { NotesField } from './NotesField';
+import { PausedTripNotice } from './PausedTripNotice';
 import { RecentNames } from './RecentNames';
 import { ResultAnalysis } from './ResultAnalysis';
 import { useResultForm } from './useResultForm';
 
 export function UnsavedResult({ holeshot }: { holeshot: Holeshot }): ReactElement {
   const navigation = useNavigation();
+  const isLandscape = useIsLandscape();
+  const size = isLandscape ? 'compact' : 'regular';
   const form = useResultForm(holeshot);
   const discardResult = useRemoveHoleshot(holeshot, 'discard', navigation.goBack);
 
@@ -26,6 +30,7 @@ export function UnsavedResult({ holeshot }: { holeshot: Holeshot }): ReactElemen
       <Button
         label={translate('holeshots.result.discard')}
         onPress={() => void discardResult()}
+        size={size}
         style={styles.discard}
       />
       <Button
@@ -34,6 +39,7 @@ export function UnsavedResult({ holeshot }: { holeshot: Holeshot }): ReactElemen
         isDisabled={form.nameError !== null}
         isBusy={form.isSaving}
         onPress={form.saveResult}
+        size={size}
         style={styles.save}
       />
     </View>
@@ -44,10 +50,13 @@ export function UnsavedResult({ holeshot }: { holeshot: Holeshot }): ReactElemen
       title={translate('holeshots.result.title')}
       onBack={navigation.goBack}
       isScrollable={false}
-      footer={actions}
+      // In landscape, a footer would leave no room above the keyboard.
+      headerAction={isLandscape && actions}
+      footer={!isLandscape && actions}
     >
       <FormScrollView>
         <ResultAnalysis holeshot={holeshot} isSaved={false}>
+          <PausedTripNotice />
           <TextField
             label={translate('common.name')}
             value={form.name}
@@ -68,5 +77,5 @@ export function UnsavedResult({ holeshot }: { holeshot: Holeshot }): ReactElemen
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: SPACE.sm },
   discard: { flexGrow: 1 },
-  save: { flexGrow: 4 },
+  save: { flexGrow: 4, minWidth: 140 },
 });

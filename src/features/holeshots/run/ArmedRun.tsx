@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useScreenAwake } from '../../../hooks/useScreenAwake';
+import { useSetting } from '../../../hooks/useSetting';
 import { translate } from '../../../i18n/translate';
+import { selectDialScaleMps } from '../../../lib/holeshot/target';
 import { SPACE } from '../../../theme/metrics';
 import { ScreenLayout } from '../../../ui/ScreenLayout';
 import { useIsLandscape } from '../../../ui/useIsLandscape';
@@ -25,11 +27,12 @@ export function ArmedRun(): ReactElement {
   const { runState, armRun } = useArmedRun();
   const isLandscape = useIsLandscape();
   const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const fullScaleMps = selectDialScaleMps(useTargetSpeedMps(), useSetting('units'));
   useLiveSensors();
   useScreenAwake('holeshot', true);
 
   const banner = <RunBanner runState={runState} isCompact={isCompact} />;
-  const dial = <SpeedDial fullScaleMps={useTargetSpeedMps()} style={styles.dial} />;
+  const dial = <SpeedDial fullScaleMps={fullScaleMps} style={styles.dial} />;
   const timer = <RunTimer runState={runState} isCompact={isCompact} />;
   const milestones = <RunMilestones runState={runState} />;
   const action = <RunAction phase={runState.phase} onArm={armRun} />;

@@ -52,7 +52,11 @@ function LocationPanel(): ReactElement {
   useEffect(() => {
     if (gps.state.getState().access === 'undetermined') gps.requestAccess().catch(logError);
   }, [gps]);
-  return <LocationAccessNotice />;
+  return (
+    <StatusPanel illustration="crosshairs-gps" title={translate('holeshots.run.needsLocation')}>
+      <LocationAccessNotice />
+    </StatusPanel>
+  );
 }
 
 function TripPanel(): ReactElement {
