@@ -12,7 +12,7 @@ export interface FixBuffer {
   dropFixesBefore(tS: number): void;
 }
 
-export function isSpeedSpike(before: SpeedFix, fix: SpeedFix, after: SpeedFix): boolean {
+function isSpeedSpike(before: SpeedFix, fix: SpeedFix, after: SpeedFix): boolean {
   const riseMps = fix.speedMps - before.speedMps;
   const fallMps = fix.speedMps - after.speedMps;
   return Math.min(riseMps, fallMps) > SPIKE_SPEED_MPS || Math.max(riseMps, fallMps) < -SPIKE_SPEED_MPS;
