@@ -1,5 +1,3 @@
-import filenamify from 'filenamify/browser';
-
 import { toIsoDateTime } from '../model/fields';
 import type { MediaNote } from '../model/mediaNote';
 import { countCharacters, truncateCharacters } from '../text/graphemes';
@@ -35,11 +33,13 @@ export function getExportFormat(fileName: string): ExportFormat | null {
   return !fileName.startsWith('.') && (extension === 'zip' || extension === 'gpx') ? extension : null;
 }
 
+/** Removes what Windows forbids, and the brackets, carets and lone surrogates that expo-file-system cannot address. */
 export function sanitizeFileName(name: string): string {
-  // expo-file-system cannot address a name with a bracket, a caret or a lone surrogate.
-  const addressableName = name.replace(/["[\]^\uD800-\uDFFF]/gu, '');
-  // filenamify's own truncation needs Intl.Segmenter, which Hermes lacks.
-  return filenamify(addressableName, { replacement: '-', maxLength: Infinity });
+  return name
+    .normalize('NFC')
+    .replace(/\s+/g, ' ')
+    .replace(/[/\\:|]+/g, '-')
+    .replace(/[<>"?*[\]^\p{Control}\uD800-\uDFFF]/gu, '');
 }
 
 function convertToTitle(name: string): string {
@@ -54,6 +54,7 @@ export function createExportFileName(
   format: ExportFormat,
   existingNames: readonly string[],
 ): string {
+  // The leading date also rules out a hidden name and one that Windows reserves, such as CON.
   const [localDate] = toIsoDateTime(Date.parse(startedAt) + utcOffsetMinutes * 60_000).split('T');
   const stem = `${localDate} ${convertToTitle(name).trim()}`.trim();
   const takenNames = new Set(existingNames.map(normalizeFileName));
