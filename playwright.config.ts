@@ -42,6 +42,8 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
+    // Checks the controls of every state once, and of the main states also on a small phone.
+    { name: 'controls', testDir: 'test/screenshots', grep: /\.(phone|small)\.light/ },
     { name: 'screenshots', testDir: 'test/screenshots' },
   ],
   webServer: {

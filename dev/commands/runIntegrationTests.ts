@@ -1,12 +1,13 @@
 import { startLocalBackend } from '../backend/startLocalBackend';
 import { createCommandRunner } from './commandRunner';
 
-/** Arguments select among these; without any, all run. Other arguments go to the test runner. */
-const STAGES = ['server', 'e2e', 'screenshots'];
+const DEFAULT_STAGES = ['server', 'e2e', 'controls'];
+/** Arguments select among these. Other arguments go to the test runner. */
+const STAGES = [...DEFAULT_STAGES, 'screenshots'];
 
 function listCommands(commandArguments: string[]): [command: string, ...string[]][] {
   const namedStages = STAGES.filter((stage) => commandArguments.includes(stage));
-  const stages = namedStages.length > 0 ? namedStages : STAGES;
+  const stages = namedStages.length > 0 ? namedStages : DEFAULT_STAGES;
   const runnerArguments = commandArguments.filter((argument) => !STAGES.includes(argument));
   const projectOptions = stages.filter((stage) => stage !== 'server').map((stage) => `--project=${stage}`);
 

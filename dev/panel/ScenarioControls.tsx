@@ -21,8 +21,11 @@ const LABELS_BY_GROUP: Record<string, Partial<Record<keyof Scenario, string>>> =
     packageStore: 'Package store',
     storage: 'Storage',
     visibility: 'App',
-    platform: 'Platform (on relaunch)',
-    mailAccount: 'Mail (on relaunch)',
+  },
+  'From the next launch': {
+    platform: 'Platform',
+    mailAccount: 'Mail account',
+    fontScale: 'Text size',
   },
 };
 

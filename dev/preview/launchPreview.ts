@@ -7,6 +7,7 @@ import { installSamples } from '../samples/installSamples';
 import { parseTrackLog } from '../simulator/trackLog';
 import { createPreviewServices } from './createPreviewServices';
 import { createScenarioStore, isFirstVisit, resetInstallation } from './previewStorage';
+import { simulateFontScale } from './simulateFontScale';
 
 export interface PreviewLaunch {
   runtime: Runtime;
@@ -33,6 +34,7 @@ export async function launchPreview(): Promise<PreviewLaunch> {
   if (install !== null) await resetInstallation();
 
   const scenario = createScenarioStore(parameters);
+  simulateFontScale(scenario.getState().fontScale);
   const services = await createPreviewServices(scenario);
   const runtime = createRuntime(services);
   await runtime.start();

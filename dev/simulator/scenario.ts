@@ -24,6 +24,8 @@ export const SCENARIO_RANGES = {
   holeshotS: { min: 3, max: 12, step: 0.1, initial: 6 },
   waves: { min: 0, max: 1, step: 0.05, initial: 0.4 },
   timeScale: { min: 1, max: 120, step: 1, initial: 1 },
+  /** The system text size. Applies at the next launch. */
+  fontScale: { min: 1, max: 2, step: 0.25, initial: 1 },
 } as const;
 
 function createChoiceSchema<const Choices extends readonly [string, ...string[]]>(choices: Choices) {
@@ -52,6 +54,7 @@ export const scenarioSchema = z.object({
   courseDeg: createRangeSchema(SCENARIO_RANGES.courseDeg),
   holeshotS: createRangeSchema(SCENARIO_RANGES.holeshotS),
   waves: createRangeSchema(SCENARIO_RANGES.waves),
+  fontScale: createRangeSchema(SCENARIO_RANGES.fontScale),
   timeScale: createRangeSchema(SCENARIO_RANGES.timeScale),
 });
 

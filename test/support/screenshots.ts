@@ -5,6 +5,7 @@ import { openApp, test, type LaunchOptions } from './preview';
 
 const VIEWPORTS = {
   phone: { width: 390, height: 844 },
+  largeText: { width: 390, height: 844 },
   small: { width: 320, height: 568 },
   landscape: { width: 844, height: 390 },
 };
@@ -42,6 +43,7 @@ export function defineScreenState(name: string, { launch, isMain, reachState }: 
   const variants = [
     ['phone', 'light'],
     ['phone', 'dark'],
+    ['largeText', 'light'],
     ...(isMain
       ? ([
           ['small', 'light'],
@@ -53,7 +55,11 @@ export function defineScreenState(name: string, { launch, isMain, reachState }: 
   for (const [viewport, theme] of variants) {
     test(`${name}.${viewport}.${theme}`, async ({ page }) => {
       await page.setViewportSize(VIEWPORTS[viewport]);
-      await openApp(page, { ...launch, theme: `contrast-${theme}` });
+      await openApp(page, {
+        ...launch,
+        theme: `contrast-${theme}`,
+        fontScale: viewport === 'largeText' ? 2 : 1,
+      });
       await reachState(page);
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       await page.screenshot({ path: `screenshots/${name}.${viewport}.${theme}.png` });
