@@ -6,9 +6,14 @@ export async function waitForRunStatus(page: Page, status: string) {
   await expect(page.getByTestId('holeshots.runStatus')).toHaveText(status);
 }
 
-/** Opens the throttle once the run is ready. */
+/** Opens the throttle once the run has been ready for 2 s of simulated time. */
 export async function launchBoat(page: Page) {
   await waitForRunStatus(page, 'Ready');
+  const readyTimeMs = await page.evaluate(() => window.wakereel!.services.clock.getTimeMs());
+  await page.waitForFunction(
+    (timeMs) => window.wakereel!.services.clock.getTimeMs() >= timeMs,
+    readyTimeMs + 2000,
+  );
   await changeScenario(page, { boat: 'holeshot' });
 }
 

@@ -3,7 +3,7 @@ import { max } from 'd3-array';
 import type { Holeshot, HoleshotSample } from '../model/holeshot';
 import type { SpeedUnit } from '../units/speed';
 import { estimateByFusion } from './fusedEstimate';
-import { estimateFromGps, extrapolateLaunch, findFirstMovingIndex } from './gpsEstimate';
+import { estimateFromGps, extrapolateLaunch, findFirstMovingIndex, hasIdleFix } from './gpsEstimate';
 import { computeMilestones } from './milestones';
 import {
   MAX_RUN_DURATION_S,
@@ -103,7 +103,8 @@ function findRunEnd(
 /** Returns null when the recording holds too little of a run to measure. */
 export function analyzeRun(recording: RunRecording, unit: SpeedUnit): RunAnalysis | null {
   const estimate = chooseEstimate(recording);
-  const { launchS, method, isApproximate } = estimate;
+  const { launchS, method } = estimate;
+  const isApproximate = estimate.isApproximate || !hasIdleFix(recording.fixes);
   const { endS, endReason } = findRunEnd(estimate, recording);
   if (endS - launchS < MIN_RUN_DURATION_S) return null;
 

@@ -5,6 +5,7 @@ import { computeForwardForce, findForwardAxis, propagateDown, type OrientedSampl
 import {
   IDLE_WINDOW_S,
   LAUNCH_ACCELERATION_MPS2,
+  MAX_LAUNCH_DISAGREEMENT_S,
   MOVING_SPEED_MPS,
   selectInterval,
   type InertialSample,
@@ -38,12 +39,12 @@ interface FusionInput {
   endS: number;
 }
 
-/** The first time at which both the centred 0.2 s mean and the next 1 s mean acceleration exceed 0.1 g. */
-export function findLaunchTime(speed: Series): number | null {
+/** The first time from `startS` at which both the centred 0.2 s mean and the next 1 s mean acceleration exceed 0.1 g. */
+export function findLaunchTime(speed: Series, startS: number): number | null {
   const isLaunch = (tS: number): boolean =>
     computeSlope(speed, tS - ONSET_WINDOW_S / 2, tS + ONSET_WINDOW_S / 2) > LAUNCH_ACCELERATION_MPS2 &&
     computeSlope(speed, tS, tS + SUSTAIN_WINDOW_S) > LAUNCH_ACCELERATION_MPS2;
-  return speed.timesS.find(isLaunch) ?? null;
+  return speed.timesS.find((tS) => tS >= startS && isLaunch(tS)) ?? null;
 }
 
 function hasTiltedTooFar(samples: readonly OrientedSample[]): boolean {
@@ -66,7 +67,9 @@ export function estimateByFusion({ fixes, samples, gpsLaunchS, endS }: FusionInp
   const orientedSamples = propagateDown(steadySamples);
   if (hasTiltedTooFar(orientedSamples)) return null;
 
-  const forwardAxis = findForwardAxis(orientedSamples, gpsLaunchS);
+  // The fixes begin at Ready. Earlier samples may hold the braking, which would point the axis astern.
+  const readySamples = selectInterval(orientedSamples, fixes[0]?.tS ?? -Infinity, Infinity);
+  const forwardAxis = findForwardAxis(readySamples, gpsLaunchS);
   const integratedSpeed = integrateSeries(computeForwardForce(orientedSamples, forwardAxis));
   const { timesS } = integratedSpeed;
   const fittedFixes = selectInterval(dropRepeatedSpeeds(fixes), timesS[0] ?? NaN, timesS.at(-1) ?? NaN);
@@ -76,7 +79,7 @@ export function estimateByFusion({ fixes, samples, gpsLaunchS, endS }: FusionInp
   if (fit.residualRmsMps > MAX_RESIDUAL_MPS) return null;
 
   const speed = applySpeedFit(integratedSpeed, fit);
-  const launchS = findLaunchTime(speed);
+  const launchS = findLaunchTime(speed, gpsLaunchS - fit.lagS - MAX_LAUNCH_DISAGREEMENT_S);
   if (launchS === null || interpolateValue(speed, launchS) > MOVING_SPEED_MPS) return null;
   return { speed, launchS, lagS: fit.lagS, isApproximate: fit.residualRmsMps > APPROXIMATE_RESIDUAL_MPS };
 }

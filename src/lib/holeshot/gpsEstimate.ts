@@ -16,6 +16,7 @@ const MAX_FIX_INTERVAL_S = 1.5;
 const LEVEL_SLOPE_FRACTION = 0.25;
 /** A fix this close before the launch may already show some of it, so it does not count as idle. */
 const IDLE_MARGIN_S = 1.5;
+const MIN_IDLE_LEAD_S = 0.5;
 
 type SpeedPoint = Pick<SpeedFix, 'tS' | 'speedMps'>;
 
@@ -50,6 +51,12 @@ export function extrapolateLaunch(fixes: readonly SpeedFix[]): SpeedPoint | null
   const idleFixes = selectInterval(fixes, movingFix.tS - IDLE_WINDOW_S, movingFix.tS - IDLE_MARGIN_S);
   const idleSpeedMps = Math.min(mean(idleFixes, ({ speedMps }) => speedMps) ?? 0, MOVING_SPEED_MPS / 2);
   return { tS: movingFix.tS - (movingFix.speedMps - idleSpeedMps) / slopeMps2, speedMps: idleSpeedMps };
+}
+
+/** False when the launch came before, or right upon, the first fix: nothing then shows the boat at rest. */
+export function hasIdleFix(fixes: readonly SpeedFix[]): boolean {
+  const launchS = extrapolateLaunch(fixes)?.tS ?? Infinity;
+  return fixes.some(({ tS }) => tS <= launchS - MIN_IDLE_LEAD_S);
 }
 
 /**

@@ -10,6 +10,8 @@ export const LAUNCH_ACCELERATION_MPS2 = 0.1 * GRAVITY_MPS2;
 export const READY_SPEED_MPS = convertSpeedToMps(3, 'kmh');
 /** Above the noise of an idling boat's fixes. */
 export const MOVING_SPEED_MPS = 1.5;
+/** A push that the sensor shows further than this from the launch in the fixes was something else. */
+export const MAX_LAUNCH_DISAGREEMENT_S = 2.5;
 export const MAX_RUN_DURATION_S = 30;
 /** The analysis uses the data from this long before the launch. */
 export const IDLE_WINDOW_S = 5;

@@ -3,12 +3,10 @@ import { pairs } from 'd3-array';
 import type { Milestone } from '../model/holeshot';
 import { estimateFromGps } from './gpsEstimate';
 import { findMilestones } from './milestones';
-import { MAX_RUN_DURATION_S, MOVING_SPEED_MPS, type SpeedFix } from './runData';
+import { MAX_LAUNCH_DISAGREEMENT_S, MAX_RUN_DURATION_S, MOVING_SPEED_MPS, type SpeedFix } from './runData';
 
 /** A launch shows in the fixes within this time, even with a lagging receiver. */
 const CONFIRMATION_TIMEOUT_S = 4;
-/** When the fixes put the launch further than this from the sensor's, the sensor triggered on something else. */
-const MAX_LAUNCH_DISAGREEMENT_S = 2.5;
 
 export interface RunStart {
   trigger: 'motion' | 'gps' | 'go';

@@ -96,6 +96,36 @@ test('5 motion samples a second still give a fused result', () => {
   });
 });
 
+describe('a launch straight after hard braking', () => {
+  // Brakes from 12 m/s to rest at 6 s, and launches at 6.6 s.
+  function computeThrust(_speedMps: number, tS: number) {
+    if (tS < 6) return tS < 3 ? 4 : -4;
+    return tS < 6.6 ? 0 : TARGET_MPS / 6;
+  }
+
+  function analyzeFromReady(readyS: number) {
+    const options = { thrustCurve: computeThrust, idleS: 0, durationS: 16, fixPhaseS: readyS % 1 };
+    const fixes = buildRecording(options).fixes.filter(({ tS }) => tS > readyS - 0.5);
+    return analyzeLaunch(options, { fixes }).figures;
+  }
+
+  test('is not timed from the braking', () => {
+    expect(analyzeFromReady(6.05)).toMatchObject({ method: 'fused', durationS: expect.closeTo(6, 0) });
+  });
+
+  test('is approximate when it came right upon Ready', () => {
+    expect(analyzeFromReady(6.45).isApproximate).toBe(true);
+  });
+});
+
+test('a blip of throttle 4 s before the launch is not the launch', () => {
+  function computeThrust(_speedMps: number, tS: number) {
+    if (tS < 2) return tS < 1 ? 1.3 : -1.3;
+    return tS < 4 ? 0 : TARGET_MPS / 6;
+  }
+  expect(analyzeLaunch({ thrustCurve: computeThrust }).launchS).toBeCloseTo(10, 1);
+});
+
 test('without a launch, the run is timed from Go', () => {
   const { figures } = analyzeLaunch({ thrustCurve: createConstantThrust(20), durationS: 30 }, { startS: 5 });
   expect(figures.durationS).toBeCloseTo(21, 1);

@@ -52,10 +52,10 @@ test('a residual is shared with its neighbours and shrunk', () => {
 test('the launch is where the acceleration passes 0.1 g', () => {
   // The acceleration grows by 0.981 m/s² each second from 5 s.
   const speed = buildSeries((tS) => (0.981 * Math.max(0, tS - 5) ** 2) / 2);
-  expect(findLaunchTime(speed)).toBeCloseTo(6, 1);
+  expect(findLaunchTime(speed, 0)).toBeCloseTo(6, 1);
 });
 
 test('a short surge before the launch is passed over', () => {
   const speed = buildSeries((tS) => getSpeed(tS) + 2 * Math.min(0.3, Math.max(0, tS - 1)));
-  expect(findLaunchTime(speed)).toBeCloseTo(5, 1);
+  expect(findLaunchTime(speed, 0)).toBeCloseTo(5, 1);
 });

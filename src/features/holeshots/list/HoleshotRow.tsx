@@ -16,6 +16,7 @@ import { Figure } from '../../../ui/Figure';
 import { Icon } from '../../../ui/Icon';
 import { PressableSurface } from '../../../ui/PressableSurface';
 import { SwipeToDelete } from '../../../ui/SwipeToDelete';
+import { useIsNarrow } from '../../../ui/useIsNarrow';
 import { describeRunTime, formatRunTime, formatSpeedRange, summarizeHoleshot } from '../holeshotText';
 import { useRemoveHoleshot } from '../useRemoveHoleshot';
 import { Sparkline } from './Sparkline';
@@ -40,6 +41,8 @@ export const HoleshotRow = memo(function HoleshotRow(props: HoleshotRowProps): R
   const styles = useStyles();
   const unit = useSetting('units');
   const time = useRuntime().formatDate(holeshot.startedAt, holeshot.utcOffsetMinutes, 'time');
+  // On a narrow screen, the check mark takes the sparkline's room.
+  const hasSparkline = !useIsNarrow() || isSelected === null;
   const hasReachedTarget = holeshot.endReason === 'target';
   const timeAxisS = bestRun ? bestRun.durationS * TIME_AXIS_RATIO : holeshot.durationS;
   const bestLabel = holeshot === bestRun && translate('holeshots.list.best');
@@ -61,13 +64,15 @@ export const HoleshotRow = memo(function HoleshotRow(props: HoleshotRowProps): R
         onPress={() => onPress(holeshot.id)}
         style={[useCardStyles().card, styles.row, isSelected && styles.selectedRow]}
       >
-        <Sparkline
-          speedsMps={sparklineMps}
-          targetSpeedMps={holeshot.targetSpeedMps}
-          lengthFraction={Math.min(1, holeshot.durationS / timeAxisS)}
-          width={SPARKLINE_SIZE}
-          height={SPARKLINE_SIZE}
-        />
+        {hasSparkline && (
+          <Sparkline
+            speedsMps={sparklineMps}
+            targetSpeedMps={holeshot.targetSpeedMps}
+            lengthFraction={Math.min(1, holeshot.durationS / timeAxisS)}
+            width={SPARKLINE_SIZE}
+            height={SPARKLINE_SIZE}
+          />
+        )}
         <View style={styles.content}>
           <View style={styles.titleRow}>
             <AppText variant="section" numberOfLines={2} style={styles.content}>
