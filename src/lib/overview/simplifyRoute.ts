@@ -1,4 +1,4 @@
-import { maxIndex, pairs, sum } from 'd3-array';
+import { maxIndex, median, pairs, range, sum } from 'd3-array';
 import simplify from 'simplify-js';
 
 import { computeWorldWidthM, unwrapLongitude } from '../geo/mercator';
@@ -7,6 +7,9 @@ import { splitSegments, type RoutePoint } from './routePoint';
 import { findSpeedExtremeIndexes } from './speedExtremes';
 
 const MIN_TOLERANCE_M = 1;
+/** For a route with twice as many points as allowed. */
+const TOLERANCE_PER_EDGE_LENGTH = 0.04;
+const EDGE_SAMPLE_INTERVAL = 37;
 const MIN_TOLERANCE_GROWTH = 1.3;
 const MAX_TOLERANCE_GROWTH = 3;
 
@@ -45,6 +48,16 @@ function projectToVertices(points: readonly RoutePoint[], origin: RoutePoint): V
   }));
 }
 
+/** A tolerance far below the usual edge length removes almost nothing, so the search starts above it. */
+function estimateToleranceM(vertices: readonly Vertex[], maxPointCount: number): number {
+  const edgeLengthM = median(range(1, vertices.length, EDGE_SAMPLE_INTERVAL), (index) => {
+    const [start, end] = [vertices[index - 1], vertices[index]];
+    return start && end && Math.hypot(end.x - start.x, end.y - start.y);
+  });
+  const excess = Math.log2(vertices.length / maxPointCount);
+  return Math.max(MIN_TOLERANCE_M, (edgeLengthM ?? 0) * TOLERANCE_PER_EDGE_LENGTH * excess);
+}
+
 /**
  * Returns at most `maxPointCount` (10 or more) of `points`, in order. It keeps the ends of the segments and
  * the speed extremes, among them the peak, and spends the rest on the shape between them (Douglas-Peucker).
@@ -57,7 +70,7 @@ export function simplifyRoute(points: readonly RoutePoint[], maxPointCount: numb
   const vertices = projectToVertices(keptPoints, firstPoint);
   const fixedIndexes = findSpeedExtremeIndexes(keptPoints, Math.floor(maxPointCount * SPEED_BUCKET_FRACTION));
   let spans = pairs(fixedIndexes, (startIndex, endIndex) => vertices.slice(startIndex, endIndex + 1));
-  let toleranceM = MIN_TOLERANCE_M;
+  let toleranceM = estimateToleranceM(vertices, maxPointCount);
   let pointCount: number;
   do {
     // simplify returns a subset of the objects that it is given.

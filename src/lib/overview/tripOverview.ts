@@ -5,8 +5,8 @@ import { applySpeedMedian } from './speedMedian';
 
 /** The map draws a point at most twice, so this keeps a route under 5,000 vertices. */
 const MAX_ROUTE_POINT_COUNT = 2500;
-const MAX_INTERIM_POINT_COUNT = 2 * MAX_ROUTE_POINT_COUNT;
-const BLOCK_POINT_COUNT = 15_000;
+const MAX_INTERIM_POINT_COUNT = 3500;
+const BLOCK_POINT_COUNT = 7500;
 const MAX_THUMBNAIL_POINT_COUNT = 160;
 const CHART_BUCKET_COUNT = 75;
 
@@ -31,14 +31,14 @@ export function createRouteBuilder(): RouteBuilder {
   return {
     addPoints(points) {
       newPoints = newPoints.concat(points);
-      if (newPoints.length < BLOCK_POINT_COUNT) return;
-      if (simplifiedPoints.length >= BLOCK_POINT_COUNT) {
+      if (newPoints.length >= BLOCK_POINT_COUNT) {
+        simplifiedPoints = simplifiedPoints.concat(
+          simplifyRoute(applySpeedMedian(newPoints), MAX_ROUTE_POINT_COUNT),
+        );
+        newPoints = [];
+      } else if (simplifiedPoints.length >= BLOCK_POINT_COUNT) {
         simplifiedPoints = simplifyRoute(simplifiedPoints, MAX_INTERIM_POINT_COUNT);
       }
-      simplifiedPoints = simplifiedPoints.concat(
-        simplifyRoute(applySpeedMedian(newPoints), MAX_ROUTE_POINT_COUNT),
-      );
-      newPoints = [];
     },
     buildRoute: () =>
       simplifyRoute(simplifiedPoints.concat(applySpeedMedian(newPoints)), MAX_ROUTE_POINT_COUNT),

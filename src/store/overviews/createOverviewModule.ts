@@ -90,7 +90,9 @@ export function createOverviewModule({ database, trips }: OverviewDependencies):
         builder.addPoints(points.slice(startIndex, startIndex + BATCH_POINT_COUNT));
         await awaitCheckpoint();
       }
-      const records = buildRecords(builder.buildRoute(), unreadableChunkCount);
+      const route = builder.buildRoute();
+      await awaitCheckpoint();
+      const records = buildRecords(route, unreadableChunkCount);
       await getOverviewCollection(database, tripId).writeMany(Object.entries(records));
     },
     async loadOverview(tripId) {

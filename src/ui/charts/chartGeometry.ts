@@ -38,10 +38,13 @@ const MAX_Y_INTERVAL_COUNT = 4;
 /** Times the power of ten below the span, largest first. */
 const Y_STEP_FACTORS = [5, 2.5, 2, 1.5, 1, 0.5, 0.25];
 
+/** A maximum that passes a tick by less than this fraction of the span is drawn on that tick. */
+const OVERSHOOT_FRACTION = 0.005;
+
 /** Removes the rounding error of binary fractions. */
 const roundToDecimal = (value: number): number => Number(value.toPrecision(9));
 
-/** Returns round ticks from `minY` (0 or less) to just above `maxY`, with the step that wastes the least room. */
+/** Returns round ticks from `minY` (0 or less) to `maxY` or just above, with the step that wastes the least room. */
 function selectYTicks(minY: number, maxY: number): number[] {
   const span = maxY - minY;
   const magnitude = 10 ** Math.floor(Math.log10(span));
@@ -49,7 +52,7 @@ function selectYTicks(minY: number, maxY: number): number[] {
     .filter((step) => step >= span / MAX_Y_INTERVAL_COUNT && step < span)
     .map((step) => {
       const firstIndex = Math.ceil(roundToDecimal(minY / step));
-      const lastIndex = Math.ceil(roundToDecimal(maxY / step));
+      const lastIndex = Math.ceil((maxY - span * OVERSHOOT_FRACTION) / step);
       return range(firstIndex, lastIndex + 1).map((index) => roundToDecimal(index * step));
     });
   return least(candidates, (ticks) => ticks.at(-1)) ?? [0, maxY];
