@@ -46,13 +46,13 @@ const roundToDecimal = (value: number): number => Number(value.toPrecision(9));
 
 /** Returns round ticks from `minY` (0 or less) to `maxY` or just above, with the step that wastes the least room. */
 function selectYTicks(minY: number, maxY: number): number[] {
-  const span = maxY - minY;
+  const span = (maxY - minY) * (1 - OVERSHOOT_FRACTION);
   const magnitude = 10 ** Math.floor(Math.log10(span));
   const candidates = Y_STEP_FACTORS.map((factor) => roundToDecimal(factor * magnitude))
     .filter((step) => step >= span / MAX_Y_INTERVAL_COUNT && step < span)
     .map((step) => {
       const firstIndex = Math.ceil(roundToDecimal(minY / step));
-      const lastIndex = Math.ceil((maxY - span * OVERSHOOT_FRACTION) / step);
+      const lastIndex = Math.ceil((minY + span) / step);
       return range(firstIndex, lastIndex + 1).map((index) => roundToDecimal(index * step));
     });
   return least(candidates, (ticks) => ticks.at(-1)) ?? [0, maxY];
