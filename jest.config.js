@@ -18,7 +18,6 @@ const TRANSFORMED_PACKAGES = [
   'p-limit',
   'yocto-queue',
   'filenamify',
-  'filename-reserved-regex',
   'react-error-boundary',
   'fast-xml-builder',
   'simplify-js',

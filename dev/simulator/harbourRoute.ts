@@ -1,6 +1,6 @@
 import type { Coordinates } from '../../src/lib/geo/coordinates';
 
-export interface RouteMark extends Coordinates {
+interface RouteMark extends Coordinates {
   /** The speed on the leg toward this mark. */
   speedMps: number;
 }

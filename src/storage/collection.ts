@@ -4,8 +4,7 @@ import type { Database } from './database';
 
 const STORAGE_FORMAT_VERSION = 1;
 
-export type ReadResult<Value> =
-  { status: 'found'; value: Value } | { status: 'missing' } | { status: 'unreadable' };
+type ReadResult<Value> = { status: 'found'; value: Value } | { status: 'missing' } | { status: 'unreadable' };
 
 export interface CollectionContent<Value> {
   values: Value[];

@@ -44,9 +44,13 @@ export const TEXT_STYLES = {
 export type TextVariant = keyof typeof TEXT_STYLES;
 export type FigureVariant = Extract<TextVariant, `figure${string}`>;
 
+/** Body text at 200%. */
+const MAX_SCALED_FONT_SIZE = 32;
+
 /** Text follows the system size up to 200%. Text that is already large grows less, so that it still fits. */
 export function getMaxFontScale(variant: TextVariant): number {
   const { fontSize = 0 } = TEXT_STYLES[variant];
   if (fontSize >= 56) return 1;
-  return fontSize >= 26 || variant === 'tab' ? 1.3 : 2;
+  if (fontSize >= 26 || variant === 'tab') return 1.3;
+  return Math.min(2, MAX_SCALED_FONT_SIZE / fontSize);
 }

@@ -31,6 +31,8 @@ interface ButtonProps {
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
   style?: StyleProp<ViewStyle>;
+  /** Replaces `label` for a screen reader. */
+  'aria-label'?: string;
   testID?: string;
 }
 

@@ -1,11 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { CONTROL_HEIGHT, RADIUS, SPACE } from '../theme/metrics';
 import { createThemedStyles } from '../theme/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { PressableSurface } from './PressableSurface';
+
+/** With less room than this for the icon and the text, a row's controls move below them. */
+const MIN_CONTENT_WIDTH = 120;
 
 interface RowContentProps {
   icon: IconName;
@@ -38,9 +41,13 @@ export function ControlRow({
   children,
   ...content
 }: RowContentProps & { children?: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
-    <View style={useStyles().row}>
-      <RowContent {...content} />
+    <View style={[styles.row, styles.wrappingRow]}>
+      <View style={[styles.rowContent, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}>
+        <RowContent {...content} />
+      </View>
       {children}
     </View>
   );
@@ -93,6 +100,8 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: CONTROL_HEIGHT.mainAction,
     paddingVertical: SPACE.sm,
   },
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  rowContent: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   text: { flex: 1 },
   switchTrack: { width: 52, padding: 3, borderRadius: RADIUS.pill, backgroundColor: colors.outline },
   activeSwitchTrack: { alignItems: 'flex-end', backgroundColor: colors.primary },

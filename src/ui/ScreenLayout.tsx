@@ -47,7 +47,6 @@ export function ScreenLayout(props: ScreenLayoutProps): ReactElement {
             variant={onBack ? 'heading' : 'title'}
             role="heading"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.3}
             style={styles.fill}
           >
             {title}

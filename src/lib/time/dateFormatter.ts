@@ -1,3 +1,5 @@
+import { shiftToLocalTime } from './localTime';
+
 const DATE_STYLES = {
   /** 2:05 PM */
   time: { hour: 'numeric', minute: '2-digit' },
@@ -34,6 +36,6 @@ export function createDateFormatter({ languageTag, uses24HourClock }: LocalePref
       ...hourOptions,
       timeZone: 'UTC',
     }));
-    return format.format(new Date(instant).getTime() + utcOffsetMinutes * 60_000);
+    return format.format(shiftToLocalTime(instant, utcOffsetMinutes));
   };
 }

@@ -1,12 +1,11 @@
 import { convertLength } from '@turf/helpers';
+import { secondsInHour } from 'date-fns/constants';
 
 export const SPEED_UNITS = ['kn', 'mph', 'kmh'] as const;
 export type SpeedUnit = (typeof SPEED_UNITS)[number];
 
 /** One g, as the acceleration gauges define it. */
 export const GRAVITY_MPS2 = 9.81;
-
-const SECONDS_PER_HOUR = 3600;
 
 /** Metres in the distance unit that goes with each speed unit. */
 export const METERS_PER_DISTANCE_UNIT: Record<SpeedUnit, number> = {
@@ -16,9 +15,9 @@ export const METERS_PER_DISTANCE_UNIT: Record<SpeedUnit, number> = {
 };
 
 export function convertSpeedFromMps(speedMps: number, unit: SpeedUnit): number {
-  return (speedMps * SECONDS_PER_HOUR) / METERS_PER_DISTANCE_UNIT[unit];
+  return (speedMps * secondsInHour) / METERS_PER_DISTANCE_UNIT[unit];
 }
 
 export function convertSpeedToMps(speed: number, unit: SpeedUnit): number {
-  return (speed * METERS_PER_DISTANCE_UNIT[unit]) / SECONDS_PER_HOUR;
+  return (speed * METERS_PER_DISTANCE_UNIT[unit]) / secondsInHour;
 }
