@@ -218,10 +218,7 @@ defineScreenState('holeshots-long-name', {
   launch: SAMPLES,
   isMain: true,
   async reachState(page) {
-    const name = 'Stainless four-blade, 14.25 by 21 pitch, vents open, with the engine two holes up'.slice(
-      0,
-      80,
-    );
+    const name = 'Stainless four-blade, 14.25 by 21 pitch, vents open, with the engine one hole up';
     await page.evaluate(
       (run) => window.wakereel!.runtime.holeshots.updateDetails(run.id, { name: run.name }),
       { id: fourBlade, name },
