@@ -71,7 +71,7 @@ export function ComparedRunCard({
           </AppText>
           <Standing split={targetSplit} />
         </View>
-        <AppText variant="caption" color="mutedText" numberOfLines={1}>
+        <AppText variant="caption" color="mutedText" numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {details.filter(Boolean).join(' · ')}
         </AppText>
       </View>

@@ -7,9 +7,9 @@ import { compareRuns, isCloseFinish, sortFastestFirst } from '../../../lib/holes
 import { findKeyMilestoneSpeed, getTargetKey } from '../../../lib/holeshot/target';
 import type { HoleshotWithSamples } from '../../../lib/model/holeshot';
 import { Notice } from '../../../ui/Notice';
+import { RetryPanel } from '../../../ui/RetryViews';
 import { LoadingPanel } from '../../../ui/StatusPanel';
 import { useAsyncValue } from '../../../ui/useAsyncValue';
-import { ChartLoadFailure } from '../ChartLoadFailure';
 import { formatRoundSpeed } from '../holeshotText';
 import { CompareChart } from './CompareChart';
 import { ComparedRunCard } from './ComparedRunCard';
@@ -61,7 +61,11 @@ export function RunComparison({ holeshotIds }: { holeshotIds: readonly string[] 
   );
   if (runs.status === 'loading') return <LoadingPanel />;
   return runs.status === 'failed' ? (
-    <ChartLoadFailure onRetry={runs.retry} />
+    <RetryPanel
+      title={translate('holeshots.result.loadFailedTitle')}
+      message={translate('holeshots.result.loadFailedMessage')}
+      onRetry={runs.retry}
+    />
   ) : (
     <LoadedComparison runs={runs.value} />
   );

@@ -89,6 +89,6 @@ export function SplitTable({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   swatchRow: { paddingVertical: SPACE.xs },
-  speed: { width: '19%' },
+  speed: { width: '22%' },
   cell: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.xs },
 });

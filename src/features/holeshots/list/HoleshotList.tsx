@@ -1,5 +1,6 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { groups } from 'd3-array';
+import { millisecondsInDay } from 'date-fns/constants';
 import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 
@@ -8,6 +9,7 @@ import { useSetting } from '../../../hooks/useSetting';
 import { translate } from '../../../i18n/translate';
 import { findBestRuns, MAX_COMPARED_RUN_COUNT } from '../../../lib/holeshot/comparison';
 import { getTargetKey } from '../../../lib/holeshot/target';
+import { shiftToLocalTime } from '../../../lib/time/localTime';
 import type { HoleshotRecord } from '../../../storage/holeshotRepository';
 import { SPACE } from '../../../theme/metrics';
 import { SectionHeading } from '../../../ui/SectionHeading';
@@ -19,12 +21,13 @@ import { HoleshotRow } from './HoleshotRow';
 import { Sparkline } from './Sparkline';
 import type { CompareSelection } from './useCompareSelection';
 
-const MS_PER_DAY = 86_400_000;
 /** The shape of a launch: the jump, the hump, then on plane. */
 const ILLUSTRATION_SPEEDS = [0, 0.24, 0.4, 0.5, 0.66, 0.86, 1];
 
 function getLocalDayIndex({ holeshot }: HoleshotRecord): number {
-  return Math.floor((Date.parse(holeshot.startedAt) + holeshot.utcOffsetMinutes * 60_000) / MS_PER_DAY);
+  return Math.floor(
+    shiftToLocalTime(holeshot.startedAt, holeshot.utcOffsetMinutes).getTime() / millisecondsInDay,
+  );
 }
 
 function EmptyList(): ReactElement {
@@ -86,7 +89,7 @@ export function HoleshotList({ selection }: { selection: CompareSelection }): Re
       keyExtractor={({ holeshot }) => holeshot.id}
       renderItem={renderRow}
       renderSectionHeader={({ section }) => (
-        <SectionHeading title={formatDate(section.dayIndex * MS_PER_DAY, 0, 'fullDate')} />
+        <SectionHeading title={formatDate(section.dayIndex * millisecondsInDay, 0, 'fullDate')} />
       )}
       stickySectionHeadersEnabled={false}
       ListHeaderComponent={HoleshotNotices}

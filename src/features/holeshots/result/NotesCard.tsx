@@ -15,7 +15,7 @@ export function NotesCard({ holeshot, onEdit }: { holeshot: Holeshot; onEdit: ()
   return (
     <Card style={styles.card}>
       <View style={styles.text}>
-        <AppText variant="label" color="mutedText">
+        <AppText variant="label" color="mutedText" maxFontSizeMultiplier={1.4}>
           {formatDate(startedAt, utcOffsetMinutes, 'fullDate')} ·{' '}
           {formatDate(startedAt, utcOffsetMinutes, 'time')}
         </AppText>

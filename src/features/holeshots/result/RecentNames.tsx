@@ -35,7 +35,7 @@ export function RecentNames({ onSelect }: { onSelect: (name: string) => void }):
           onPress={() => onSelect(name)}
           style={styles.chip}
         >
-          <AppText variant="captionStrong" color="primary" numberOfLines={1}>
+          <AppText variant="captionStrong" color="primary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {name}
           </AppText>
         </PressableSurface>

@@ -7,9 +7,9 @@ import { computeMilestones } from '../../../lib/holeshot/milestones';
 import type { Holeshot } from '../../../lib/model/holeshot';
 import { AppText } from '../../../ui/AppText';
 import { Notice } from '../../../ui/Notice';
+import { RetryNotice } from '../../../ui/RetryViews';
 import { LoadingPanel } from '../../../ui/StatusPanel';
 import { useAsyncValue } from '../../../ui/useAsyncValue';
-import { ChartLoadFailure } from '../ChartLoadFailure';
 import { MilestoneCard } from './MilestoneCard';
 import { ResultCharts } from './ResultCharts';
 import { ResultSummary } from './ResultSummary';
@@ -41,7 +41,13 @@ export function ResultAnalysis({ holeshot, isSaved, children }: ResultAnalysisPr
       )}
       {children}
       {run.status === 'loading' && <LoadingPanel />}
-      {run.status === 'failed' && <ChartLoadFailure onRetry={run.retry} />}
+      {run.status === 'failed' && (
+        <RetryNotice
+          title={translate('holeshots.result.loadFailedTitle')}
+          message={translate('holeshots.result.loadFailedMessage')}
+          onRetry={run.retry}
+        />
+      )}
       {run.status === 'ready' && (
         <>
           <ResultCharts samples={run.value.samples} milestones={milestones} />

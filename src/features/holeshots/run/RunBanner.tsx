@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useSetting } from '../../../hooks/useSetting';
 import { translate } from '../../../i18n/translate';
@@ -9,6 +9,7 @@ import { RADIUS, SPACE } from '../../../theme/metrics';
 import type { ColorRole } from '../../../theme/palettes';
 import { useTheme } from '../../../theme/theme';
 import { AppText } from '../../../ui/AppText';
+import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { formatRoundSpeed } from '../holeshotText';
 import { useTargetSpeedMps } from '../useHoleshots';
 
@@ -42,7 +43,7 @@ export function RunBanner({ runState, isCompact }: { runState: RunState; isCompa
     targetSpeed: formatRoundSpeed(useTargetSpeedMps(), unit),
   });
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(`${title}. ${message}`), [title, message]);
+  useAnnouncement(`${title}. ${message}`);
 
   return (
     <View accessible style={[styles.banner, isCompact && styles.compact, { backgroundColor: colors[fill] }]}>
