@@ -1,6 +1,6 @@
-import { toIsoDateTime } from '../model/fields';
 import type { MediaNote } from '../model/mediaNote';
 import { countCharacters, truncateCharacters } from '../text/graphemes';
+import { shiftToLocalTime } from '../time/localTime';
 import { normalizeFileName } from './manifest';
 
 export const MIME_TYPES = { zip: 'application/zip', gpx: 'application/gpx+xml' } as const;
@@ -55,7 +55,7 @@ export function createExportFileName(
   existingNames: readonly string[],
 ): string {
   // The leading date also rules out a hidden name and one that Windows reserves, such as CON.
-  const [localDate] = toIsoDateTime(Date.parse(startedAt) + utcOffsetMinutes * 60_000).split('T');
+  const [localDate] = shiftToLocalTime(startedAt, utcOffsetMinutes).toISOString().split('T');
   const stem = `${localDate} ${convertToTitle(name).trim()}`.trim();
   const takenNames = new Set(existingNames.map(normalizeFileName));
   let fileName = `${stem}.${format}`;

@@ -1,10 +1,10 @@
 import XmlBuilder from 'fast-xml-builder';
 
 import type { Coordinates } from '../geo/coordinates';
-import { toIsoDateTime } from '../model/fields';
 import type { TrackPoint } from '../model/trackPoint';
 import type { Trip } from '../model/trip';
 import type { WaypointEntry } from '../waypoints/waypointEntry';
+import { createTimeFormatter } from './packagedTimes';
 import type { TrackFormatter } from './trackFormatter';
 
 const GPX_START = `<?xml version="1.0" encoding="UTF-8"?>
@@ -30,13 +30,13 @@ function formatLongitude({ lon }: Coordinates): string {
 }
 
 /** A point holds numbers only, so it needs no escaping. Speed and course use Garmin's extension. */
-function formatTrackPoint(point: TrackPoint): string {
+function formatTrackPoint(point: TrackPoint, time: string): string {
   const speed = `<gpxtpx:speed>${point.speedMps.toFixed(2)}</gpxtpx:speed>`;
   const course =
     point.courseDeg === null ? '' : `<gpxtpx:course>${point.courseDeg.toFixed(1)}</gpxtpx:course>`;
   return (
     `<trkpt lat="${formatLatitude(point)}" lon="${formatLongitude(point)}">` +
-    `<time>${toIsoDateTime(point.timestampMs)}</time>` +
+    `<time>${time}</time>` +
     `<extensions><gpxtpx:TrackPointExtension>${speed}${course}</gpxtpx:TrackPointExtension></extensions></trkpt>\n`
   );
 }
@@ -56,6 +56,7 @@ function formatWaypoint(waypoint: WaypointEntry): string {
 
 /** Formats a GPX 1.1 document with one track, and one track segment for each stretch between pauses. */
 export function createGpxFormatter(trip: Trip, waypoints: readonly WaypointEntry[]): TrackFormatter {
+  const formatTime = createTimeFormatter();
   let segmentIndex: number | null = null;
   return {
     startText:
@@ -68,7 +69,7 @@ export function createGpxFormatter(trip: Trip, waypoints: readonly WaypointEntry
       for (const point of points) {
         if (segmentIndex !== null && point.segmentIndex !== segmentIndex) text += '</trkseg>\n<trkseg>\n';
         segmentIndex = point.segmentIndex;
-        text += formatTrackPoint(point);
+        text += formatTrackPoint(point, formatTime(point.timestampMs));
       }
       return text;
     },

@@ -1,11 +1,11 @@
 import * as z from 'zod';
 
-import { dateTimeSchema } from '../model/fields';
 import { holeshotSamplesSchema, holeshotSchema } from '../model/holeshot';
 import { mediaNoteSchema } from '../model/mediaNote';
 import type { TrackPoint } from '../model/trackPoint';
 import { tripSchema } from '../model/trip';
 import { waypointSchema } from '../model/waypoint';
+import { packagedTimeSchema } from './packagedTimes';
 
 export const MANIFEST_VERSION = 1;
 export const MANIFEST_FILE_NAME = 'manifest.json';
@@ -16,10 +16,14 @@ const mediaPathSchema = z.string().regex(/^media\/(?!\.\.?$)[^/\\]{1,255}$/);
 /** Parsing strips the omitted fields, which keeps a share code out of a package. */
 export const packagedTripSchema = tripSchema
   .omit({ sharedCode: true, shareExpiresAt: true, pointCount: true })
-  .extend({ status: z.literal('saved'), endedAt: dateTimeSchema });
+  .extend({ status: z.literal('saved'), startedAt: packagedTimeSchema, endedAt: packagedTimeSchema });
 
 const packagedNoteSchema = mediaNoteSchema
-  .extend({ filePath: mediaPathSchema.nullable(), thumbnailPath: mediaPathSchema.nullable() })
+  .extend({
+    filePath: mediaPathSchema.nullable(),
+    thumbnailPath: mediaPathSchema.nullable(),
+    createdAt: packagedTimeSchema,
+  })
   .refine(
     ({ kind, text, filePath, thumbnailPath }) =>
       kind === 'text' ? text !== null && filePath === null && thumbnailPath === null : filePath !== null,
@@ -46,7 +50,7 @@ const tripHeaderSchema = z
     version: z.literal(MANIFEST_VERSION),
     type: z.literal('trip'),
     entity: packagedTripSchema,
-    waypoints: z.array(waypointSchema),
+    waypoints: z.array(waypointSchema.extend({ t: packagedTimeSchema })),
     notes: z.array(packagedNoteSchema),
     /** Empty, because the points are read and written in batches. */
     points: z.tuple([]),
@@ -67,7 +71,7 @@ const tripHeaderSchema = z
 const holeshotManifestSchema = z.object({
   version: z.literal(MANIFEST_VERSION),
   type: z.literal('holeshot'),
-  entity: holeshotSchema,
+  entity: holeshotSchema.extend({ startedAt: packagedTimeSchema }),
   samples: holeshotSamplesSchema,
 });
 

@@ -2,14 +2,10 @@ import * as z from 'zod';
 
 import type { TrackPoint } from '../model/trackPoint';
 import { manifestHeaderSchema, type Manifest } from './manifest';
+import { convertToBytes, createManifestSplitter, type ByteString } from './manifestSplitter';
 import { createPointParser } from './packagedPoints';
 import { PackageError } from './packageError';
 import { checkEntryCount, checkPointCount } from './packageLimits';
-
-/** Cannot match inside a JSON string, where the closing quote would be escaped. */
-const POINTS_START_PATTERN = /"points"\s*:\s*\[/;
-/** Bounds the text that waits for the next chunk: a split `"points": [`, or one unfinished point. */
-const MAX_PENDING_LENGTH = 4096;
 
 const recordListSchema = z.array(z.unknown()).default([]);
 const recordListsSchema = z.object({ waypoints: recordListSchema, notes: recordListSchema });
@@ -37,44 +33,30 @@ function checkPointOrder(previous: TrackPoint | undefined, point: TrackPoint): v
   }
 }
 
-/**
- * Parses a manifest as its chunks arrive, because one JSON.parse of 100 MB would block the screen.
- * A point is a flat object, so inside `points` every `}` ends a point and the first `]` ends the array.
- * The text around that array is the header, which is parsed last.
- */
+/** Returns a function that takes a manifest's chunks and throws at the point limit, without parsing a point. */
+export function createPointCounter(): ManifestParser['pushChunk'] {
+  const splitter = createManifestSplitter();
+  let pointCount = 0;
+  return (bytes) =>
+    convertParseErrors(() => {
+      pointCount += splitter.splitChunk(bytes).pointsText.split('}').length - 1;
+      checkPointCount(pointCount);
+    });
+}
+
+/** Parses the points as their chunks arrive, because one JSON.parse of 100 MB would block the screen. */
 export function createManifestParser(): ManifestParser {
+  const splitter = createManifestSplitter();
   const decoder = new TextDecoder('utf-8', { fatal: true });
   const parsePoints = createPointParser();
-  const headerParts: string[] = [];
   const points: TrackPoint[] = [];
-  let section: 'beforePoints' | 'points' | 'afterPoints' = 'beforePoints';
-  let pendingText = '';
+  let decodedHeader = '';
 
-  function takeText(length: number): string {
-    const text = pendingText.slice(0, length);
-    pendingText = pendingText.slice(length);
-    return text;
-  }
-
-  function consumeHeader(): void {
-    const match = POINTS_START_PATTERN.exec(pendingText);
-    const length = match
-      ? match.index + match[0].length
-      : Math.max(pendingText.length - MAX_PENDING_LENGTH, 0);
-    headerParts.push(takeText(length));
-    if (match) section = 'points';
-  }
-
-  function consumePoints(): void {
-    const endIndex = pendingText.indexOf(']');
-    const text = takeText(endIndex >= 0 ? endIndex : pendingText.lastIndexOf('}') + 1).trim();
-    if (endIndex >= 0) section = 'afterPoints';
-    else if (pendingText.length > MAX_PENDING_LENGTH) throw new Error(`point ${points.length} does not end`);
-    if (text === '') return;
-
+  function appendPoints(text: ByteString): void {
     const isContinuation = points.length > 0;
-    if (isContinuation && !/^,\s*\{/.test(text))
+    if (isContinuation && !/^,\s*\{/.test(text)) {
       throw new Error(`point ${points.length} must follow a comma`);
+    }
     for (const point of parsePoints(isContinuation ? text.slice(1) : text)) {
       checkPointOrder(points[points.length - 1], point);
       points.push(point);
@@ -85,13 +67,15 @@ export function createManifestParser(): ManifestParser {
   return {
     pushChunk: (bytes) =>
       convertParseErrors(() => {
-        pendingText += decoder.decode(bytes, { stream: true });
-        if (section === 'beforePoints') consumeHeader();
-        if (section === 'points') consumePoints();
+        const { headerText, pointsText } = splitter.splitChunk(bytes);
+        decodedHeader += decoder.decode(convertToBytes(headerText), { stream: true });
+        if (pointsText !== '') appendPoints(pointsText);
       }),
     getManifest: () =>
       convertParseErrors(() => {
-        const json: unknown = JSON.parse(headerParts.join('') + pendingText + decoder.decode());
+        const json: unknown = JSON.parse(
+          decodedHeader + decoder.decode(convertToBytes(splitter.getPendingText())),
+        );
         const { waypoints, notes } = recordListsSchema.parse(json);
         checkEntryCount(Math.max(waypoints.length, notes.length));
         const header = manifestHeaderSchema.parse(json);

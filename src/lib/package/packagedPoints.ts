@@ -1,7 +1,8 @@
 import * as z from 'zod';
 
-import { dateTimeSchema, latitudeSchema, longitudeSchema, toIsoDateTime } from '../model/fields';
+import { latitudeSchema, longitudeSchema } from '../model/fields';
 import type { TrackPoint } from '../model/trackPoint';
+import { createTimeFormatter, offsetDateTimeSchema } from './packagedTimes';
 
 /** Far above any reading, and small enough for the track's storage to encode. */
 const MAX_MAGNITUDE = 1e6;
@@ -10,7 +11,7 @@ const magnitudeSchema = z.number().min(0).max(MAX_MAGNITUDE);
 const angleSchema = z.number().min(-180).max(180).nullable();
 
 const packagedPointSchema = z.object({
-  t: dateTimeSchema,
+  t: offsetDateTimeSchema,
   segmentIndex: z.int().min(0).max(MAX_MAGNITUDE),
   lat: latitudeSchema,
   lon: longitudeSchema,
@@ -24,10 +25,8 @@ const packagedPointSchema = z.object({
 
 type PackagedPoint = z.infer<typeof packagedPointSchema>;
 
-function encodePoint(point: TrackPoint): PackagedPoint {
-  const { timestampMs, segmentIndex, lat, lon, speedMps, courseDeg, accuracyM, accelG, rollDeg, pitchDeg } =
-    point;
-  const t = toIsoDateTime(timestampMs);
+function encodePoint(point: TrackPoint, t: string): PackagedPoint {
+  const { segmentIndex, lat, lon, speedMps, courseDeg, accuracyM, accelG, rollDeg, pitchDeg } = point;
   return { t, segmentIndex, lat, lon, speedMps, courseDeg, accuracyM, accelG, rollDeg, pitchDeg };
 }
 
@@ -39,12 +38,17 @@ function decodePoint(point: PackagedPoint): TrackPoint {
 
 /** Returns the points as elements of a JSON array, without the brackets. */
 export function formatPoints(points: readonly TrackPoint[]): string {
-  return JSON.stringify(points.map(encodePoint)).slice(1, -1);
+  const formatTime = createTimeFormatter();
+  return JSON.stringify(points.map((point) => encodePoint(point, formatTime(point.timestampMs)))).slice(
+    1,
+    -1,
+  );
 }
 
 /** Returns the inverse of `formatPoints`, which throws unless `elementsText` holds valid points only. */
 export function createPointParser(): (elementsText: string) => TrackPoint[] {
   // Validation is most of an import's time unless the schema is compiled. Done here to keep it out of start-up.
+  // An engine that refuses `new Function` gets the schema back uncompiled.
   const pointsSchema = z.compile(z.array(packagedPointSchema));
   return (elementsText) => pointsSchema.parse(JSON.parse(`[${elementsText}]`)).map(decodePoint);
 }

@@ -4,10 +4,14 @@ import { createCheckpoint, throwIfCancelled, type TaskOptions } from '../../lib/
 import type { FilePath } from '../../lib/model/filePath';
 import { readArchiveLayout, type ArchiveEntry } from '../../lib/package/archiveLayout';
 import { MANIFEST_FILE_NAME, type Manifest } from '../../lib/package/manifest';
-import { createManifestParser } from '../../lib/package/manifestParser';
+import { createManifestParser, createPointCounter } from '../../lib/package/manifestParser';
 import { PackageError } from '../../lib/package/packageError';
+import { MAX_POINT_COUNT } from '../../lib/package/packageLimits';
 import type { Services } from '../../services/services';
 import { checkFreeSpace } from './packageContext';
+
+/** No valid point is shorter. */
+const MIN_BYTES_PER_POINT = 135;
 
 export interface StagedFile {
   path: FilePath;
@@ -33,6 +37,8 @@ export async function openPackage(
     throw new PackageError('unrecognised', `${archive} is not a zip file`, { cause });
   });
   const { manifestEntry, findEntry } = readArchiveLayout(entries);
+  const uncompressedBytes = sum(entries, ({ sizeBytes }) => sizeBytes);
+  const manifestPath: FilePath = `${stagingDirectory}/${MANIFEST_FILE_NAME}`;
 
   async function extractEntries(
     targets: readonly { entry: ArchiveEntry; destination: FilePath }[],
@@ -58,28 +64,34 @@ export async function openPackage(
     }
   }
 
-  return {
-    manifestFraction:
-      manifestEntry.sizeBytes /
-      Math.max(
-        sum(entries, ({ sizeBytes }) => sizeBytes),
-        1,
-      ),
+  async function readManifestChunks(
+    consumeChunk: (bytes: Uint8Array) => void,
+    { onProgress, signal }: TaskOptions,
+  ): Promise<void> {
+    const awaitCheckpoint = createCheckpoint(signal);
+    let consumedBytes = 0;
+    for await (const bytes of fileReader.readChunks(manifestPath)) {
+      consumeChunk(bytes);
+      consumedBytes += bytes.length;
+      onProgress?.(consumedBytes / manifestEntry.sizeBytes);
+      await awaitCheckpoint();
+    }
+  }
 
-    async readManifest({ onProgress, signal }) {
-      const destination: FilePath = `${stagingDirectory}/${MANIFEST_FILE_NAME}`;
-      await extractEntries([{ entry: manifestEntry, destination }], { signal });
-      const parser = createManifestParser();
-      const awaitCheckpoint = createCheckpoint(signal);
-      let parsedBytes = 0;
-      for await (const bytes of fileReader.readChunks(destination)) {
-        parser.pushChunk(bytes);
-        parsedBytes += bytes.length;
-        onProgress?.(parsedBytes / manifestEntry.sizeBytes);
-        await awaitCheckpoint();
+  return {
+    manifestFraction: manifestEntry.sizeBytes / Math.max(uncompressedBytes, 1),
+
+    async readManifest(options) {
+      const { signal } = options;
+      await extractEntries([{ entry: manifestEntry, destination: manifestPath }], { signal });
+      // Counting is several times faster than parsing, so it refuses too many points sooner.
+      if (manifestEntry.sizeBytes > MAX_POINT_COUNT * MIN_BYTES_PER_POINT) {
+        await readManifestChunks(createPointCounter(), { signal });
       }
+      const parser = createManifestParser();
+      await readManifestChunks(parser.pushChunk, options);
       // The points need less space in storage than this frees.
-      await files.remove(destination);
+      await files.remove(manifestPath);
       return parser.getManifest();
     },
 

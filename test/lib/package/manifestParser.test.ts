@@ -3,7 +3,9 @@ import fc from 'fast-check';
 
 import { createTripManifestFormatter } from '../../../src/lib/package/formatManifest';
 import { packagedTripSchema, type TripHeader } from '../../../src/lib/package/manifest';
-import { createManifestParser } from '../../../src/lib/package/manifestParser';
+import { createManifestParser, createPointCounter } from '../../../src/lib/package/manifestParser';
+import { shiftToLocalTime } from '../../../src/lib/time/localTime';
+import { buildHoleshot } from '../../support/holeshotRecords';
 import { buildPoints } from '../../support/packages';
 import { buildNote, buildTrip, buildWaypoint } from '../../support/records';
 
@@ -74,6 +76,53 @@ test.each([
   expect(parseInChunks(text, 2)).toEqual({ ...header, points });
 });
 
+test('times with a UTC offset are read as the same instants in UTC', () => {
+  const text = manifestText.replace(/\d{4}-[\d-]+T[\d:.]+Z/g, (time) =>
+    shiftToLocalTime(time, 630).toISOString().replace('Z', '+10:30'),
+  );
+  expect(text).toContain('"t":"2027-01-09T13:35:01.000+10:30"');
+  expect(parseInChunks(text)).toEqual({ ...header, points });
+});
+
+test("a holeshot's start with a UTC offset is converted to UTC", () => {
+  const { holeshot, samples } = buildHoleshot();
+  const entity = { ...holeshot, startedAt: '2027-01-08T22:05:00-05:00' };
+  const manifest = parseInChunks(JSON.stringify({ version: 1, type: 'holeshot', entity, samples }));
+  expect(manifest.entity.startedAt).toBe('2027-01-09T03:05:00.000Z');
+});
+
+describe('on an engine that refuses to generate code', () => {
+  const generateFunction = jest.fn(() => {
+    throw new EvalError('code generation is disabled');
+  });
+  let createParser: typeof createManifestParser;
+
+  function parseWithoutCodeGeneration(text: string) {
+    const parser = createParser();
+    parser.pushChunk(Buffer.from(text));
+    return parser.getManifest();
+  }
+
+  beforeEach(() => {
+    jest.spyOn(globalThis, 'Function').mockImplementation(generateFunction);
+    // zod probes the engine once, so it is loaded again.
+    jest.isolateModules(() => {
+      createParser = jest.requireActual('../../../src/lib/package/manifestParser').createManifestParser;
+    });
+  });
+  afterEach(() => void jest.restoreAllMocks());
+
+  test('a valid manifest is read', () => {
+    expect(parseWithoutCodeGeneration(manifestText)).toEqual({ ...header, points });
+    expect(generateFunction).toHaveBeenCalled();
+  });
+
+  test('an invalid point is refused', () => {
+    const text = manifestText.replace('"lat":-33.84991', '"lat":91');
+    expect(() => parseWithoutCodeGeneration(text)).toThrow(unrecognised);
+  });
+});
+
 test('a manifest in another encoding is refused instead of misread', () => {
   expect(() => parseInChunks(Buffer.from(manifestText.replace('🎣', ''), 'latin1'))).toThrow(unrecognised);
 });
@@ -97,6 +146,7 @@ test.each([
   ['an unsaved trip', { entity: { ...json.entity, status: 'recording' } }],
   ['no points field', { points: undefined }],
   ['a position off the globe', { points: [{ ...json.points[0], lat: 91 }] }],
+  ['a time without a zone', { points: [{ ...json.points[0], t: '2027-01-09T03:05:00' }] }],
   ['time running backwards in a segment', { points: [json.points[1], json.points[0]] }],
   ['a repeated id', { notes: [note, note] }],
   ['a note without its waypoint', { waypoints: [] }],
@@ -113,6 +163,12 @@ test('more than 5,000 waypoints are refused by their count', () => {
   expect(() => parseWithFields({ waypoints: Array(5001).fill(0) })).toThrow(
     expect.objectContaining({ code: 'tooManyEntries' }),
   );
+});
+
+test('the counter accepts 400,000 points and refuses the next, whatever braces the header holds', () => {
+  const pushChunk = createPointCounter();
+  pushChunk(Buffer.from(`${formatter.startText}{}${',{}'.repeat(399_999)}`));
+  expect(() => pushChunk(Buffer.from(',{}'))).toThrow(expect.objectContaining({ code: 'tooManyPoints' }));
 });
 
 test('point 400,001 is refused as it arrives', () => {

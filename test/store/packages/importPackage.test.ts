@@ -215,6 +215,14 @@ describe('refusals', () => {
     expect(app.services.faults.getWriteCount()).toBe(0);
   });
 
+  test('too many points are refused before any of them is validated', async () => {
+    const invalidPoint = '{"lat":91}'.padEnd(140);
+    const bytes = editManifestText(exported.bytes, (text) =>
+      text.replace('"points": [', `"points": [${`${invalidPoint},`.repeat(400_001)}`),
+    );
+    await expect(importBytes(app, bytes)).rejects.toMatchObject({ code: 'tooManyPoints' });
+  });
+
   test('too little free space has its own refusal', async () => {
     app.services.files.setAvailableBytes(1e6);
     await expect(importBytes(app, exported.bytes)).rejects.toMatchObject({ code: 'insufficientSpace' });
