@@ -1,14 +1,19 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 
-import { checkShareSize, type ShareRequests, type ShareResponses } from '../../src/lib/share/shareContract';
+import {
+  COMPLETION_PERIOD_MS,
+  checkShareSize,
+  type ShareRequests,
+  type ShareResponses,
+} from '../../src/lib/share/shareContract';
 import { generateOwnerToken, hashOwnerToken } from './credentials';
-import { COMPLETION_PERIOD_MS, HOUR_MS } from './durations';
 import { checkCharges, getCallerCharges, getUploadCharge, recordCharges } from './rateLimits';
 import type { CallContext } from './serverContext';
 import { getShareRefs, readShare, type ShareDetailsDocument, type ShareDocument } from './shareDocuments';
 
-const READABLE_WHILE_UPLOADING_MS = HOUR_MS;
+const READABLE_WHILE_UPLOADING_MS = millisecondsInHour;
 const MAX_CODE_ATTEMPT_COUNT = 10;
 
 async function findUnusedCode(context: CallContext, transaction: Transaction): Promise<string> {

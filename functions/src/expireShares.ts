@@ -1,7 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
-import { SHARE_COLLECTION } from '../../src/lib/share/shareContract';
-import { COMPLETION_PERIOD_MS } from './durations';
+import { COMPLETION_PERIOD_MS, SHARE_COLLECTION } from '../../src/lib/share/shareContract';
 import { deleteEndedCounters } from './rateLimits';
 import type { ServerContext } from './serverContext';
 import { getShareRefs, readShare, writeStatus } from './shareDocuments';

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
 
@@ -8,7 +9,6 @@ import {
 } from '../../src/lib/share/shareContract';
 import { ShareError } from '../../src/lib/share/shareError';
 import { isOwnerToken } from './credentials';
-import { DAY_MS } from './durations';
 import type { ServerContext } from './serverContext';
 import { getCurrentStatus, readShare, writeStatus, type StoredShare } from './shareDocuments';
 
@@ -71,7 +71,7 @@ export async function completeShare(
         ? writeStatus(context, transaction, currentShare, {
             status: 'ready',
             uploadedAt: Timestamp.fromMillis(nowMs),
-            expiresAt: Timestamp.fromMillis(nowMs + SHARE_LIFETIME_DAYS * DAY_MS),
+            expiresAt: Timestamp.fromMillis(nowMs + SHARE_LIFETIME_DAYS * millisecondsInDay),
           })
         : currentShare,
     );

@@ -1,8 +1,8 @@
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { FieldValue, Timestamp, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
 import { createHmac } from 'node:crypto';
 
 import { ShareError } from '../../src/lib/share/shareError';
-import { DAY_MS, HOUR_MS } from './durations';
 import type { CallContext, ServerContext } from './serverContext';
 
 const COUNTER_COLLECTION = 'rateLimits';
@@ -34,7 +34,7 @@ export function getCallerCharges(
     counterName: `${event}-${createHmac('sha256', limits.hashKey).update(subject).digest('hex')}`,
     amount: 1,
     limit,
-    windowEndMs: getWindowEndMs(nowMs, HOUR_MS),
+    windowEndMs: getWindowEndMs(nowMs, millisecondsInHour),
     reason: 'rateLimited',
   });
   return [
@@ -48,7 +48,7 @@ export function getUploadCharge({ limits, nowMs }: CallContext, sizeBytes: numbe
     counterName: 'uploadedBytes',
     amount: sizeBytes,
     limit: limits.dailyUploadBytes,
-    windowEndMs: getWindowEndMs(nowMs, DAY_MS),
+    windowEndMs: getWindowEndMs(nowMs, millisecondsInDay),
     reason: 'quotaExceeded',
   };
 }

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import {
   Timestamp,
   type DocumentReference,
@@ -6,10 +7,9 @@ import {
 } from 'firebase-admin/firestore';
 
 import { SHARE_COLLECTION, type SharePreview, type ShareStatus } from '../../src/lib/share/shareContract';
-import { MINUTE_MS } from './durations';
 import type { ServerContext } from './serverContext';
 
-const READABLE_AFTER_UPLOAD_MS = 2 * MINUTE_MS;
+const READABLE_AFTER_UPLOAD_MS = 2 * millisecondsInMinute;
 
 /** `shares/{code}`. A client can get it until `readableUntil`. */
 export interface ShareDocument {

@@ -1,7 +1,7 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { createHash } from 'node:crypto';
 
 import { generateShareCode } from '../../functions/src/credentials';
-import { HOUR_MS } from '../../functions/src/durations';
 import { SHARE_CODE_ALPHABET } from '../../src/lib/share/shareCode';
 import { buildCreateRequest, START_TIME_MS, startTestServer } from './support/testServer';
 
@@ -11,7 +11,7 @@ test('a new share is uploading, and readable for an hour', async () => {
   const { code } = await server.call('createShare', request);
   const share = (await server.readDocument(code))!;
   expect(share).toMatchObject({ tripId: request.tripId, status: 'uploading', uploadedAt: null });
-  expect(share.readableUntil.toMillis()).toBe(START_TIME_MS + HOUR_MS);
+  expect(share.readableUntil.toMillis()).toBe(START_TIME_MS + millisecondsInHour);
 });
 
 test('the readable document holds no token and no detail of the trip', async () => {

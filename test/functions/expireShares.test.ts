@@ -1,11 +1,12 @@
-import { DAY_MS, HOUR_MS } from '../../functions/src/durations';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+
 import { expireShares } from '../../functions/src/expireShares';
 import { startTestServer, uploadBytes } from './support/testServer';
 
 test('a live share keeps its package', async () => {
   const server = await startTestServer();
   const { packageKey } = await server.createReadyShare();
-  server.advanceTime(7 * DAY_MS - 1);
+  server.advanceTime(7 * millisecondsInDay - 1);
   await expireShares(server.context);
   expect(await server.context.bucket.getSizeBytes(packageKey)).toBe(15);
 });
@@ -13,7 +14,7 @@ test('a live share keeps its package', async () => {
 test('an expired share loses its package', async () => {
   const server = await startTestServer();
   const { packageKey } = await server.createReadyShare();
-  server.advanceTime(7 * DAY_MS);
+  server.advanceTime(7 * millisecondsInDay);
   await expireShares(server.context);
   expect(await server.context.bucket.getSizeBytes(packageKey)).toBeNull();
 });
@@ -21,7 +22,7 @@ test('an expired share loses its package', async () => {
 test('no document remains after a share has expired', async () => {
   const server = await startTestServer();
   await server.createReadyShare();
-  server.advanceTime(7 * DAY_MS);
+  server.advanceTime(7 * millisecondsInDay);
   await expireShares(server.context);
   expect(await server.context.firestore.listCollections()).toEqual([]);
 });
@@ -30,7 +31,7 @@ test('an upload can still be completed after a run within its first day', async 
   const server = await startTestServer();
   const { uploadTarget, ownerRequest } = await server.createShare();
   await uploadBytes(uploadTarget);
-  server.advanceTime(23 * HOUR_MS);
+  server.advanceTime(23 * millisecondsInHour);
   await expireShares(server.context);
   expect(await server.call('completeShare', ownerRequest)).toEqual({ expiresAt: '2027-01-17T13:00:00.000Z' });
 });
@@ -39,7 +40,7 @@ test('an abandoned upload is deleted after a day', async () => {
   const server = await startTestServer();
   const { uploadTarget, packageKey } = await server.createShare();
   await uploadBytes(uploadTarget);
-  server.advanceTime(DAY_MS);
+  server.advanceTime(millisecondsInDay);
   await expireShares(server.context);
   expect(await server.context.bucket.getSizeBytes(packageKey)).toBeNull();
 });
@@ -60,7 +61,7 @@ test('a package that an upload URL recreated after revocation and a run is delet
   await expireShares(server.context);
   expect((await uploadBytes(uploadTarget)).status).toBe(200);
 
-  server.advanceTime(HOUR_MS);
+  server.advanceTime(millisecondsInHour);
   await expireShares(server.context);
   expect(await server.context.bucket.getSizeBytes(packageKey)).toBeNull();
 });
@@ -74,7 +75,7 @@ test('a share whose package cannot be deleted stays for the next run, and holds 
     packageKey === stuckShare.packageKey
       ? Promise.reject(new Error('store fault'))
       : bucket.delete(packageKey);
-  server.advanceTime(7 * DAY_MS);
+  server.advanceTime(7 * millisecondsInDay);
 
   await expect(
     expireShares({ ...server.context, bucket: { ...bucket, delete: deletePackage } }),

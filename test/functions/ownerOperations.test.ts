@@ -1,5 +1,6 @@
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+
 import { generateOwnerToken } from '../../functions/src/credentials';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../functions/src/durations';
 import { START_TIME_MS, startTestServer, uploadBytes } from './support/testServer';
 
 describe.each(['completeShare', 'reportShareFailure', 'revokeShare'] as const)('%s', (name) => {
@@ -31,18 +32,22 @@ describe.each(['completeShare', 'reportShareFailure', 'revokeShare'] as const)('
     const server = await startTestServer();
     const { code, uploadTarget, ownerRequest } = await server.createShare();
     await uploadBytes(uploadTarget);
-    server.advanceTime(10 * MINUTE_MS);
+    server.advanceTime(10 * millisecondsInMinute);
     await server.call(name, ownerRequest);
-    expect((await server.readDocument(code))?.readableUntil.toMillis()).toBe(START_TIME_MS + 12 * MINUTE_MS);
+    expect((await server.readDocument(code))?.readableUntil.toMillis()).toBe(
+      START_TIME_MS + 12 * millisecondsInMinute,
+    );
   });
 
   test('never extends readability', async () => {
     const server = await startTestServer();
     const { code, uploadTarget, ownerRequest } = await server.createShare();
     await uploadBytes(uploadTarget);
-    server.advanceTime(3 * HOUR_MS);
+    server.advanceTime(3 * millisecondsInHour);
     await server.call(name, ownerRequest);
-    expect((await server.readDocument(code))?.readableUntil.toMillis()).toBe(START_TIME_MS + HOUR_MS);
+    expect((await server.readDocument(code))?.readableUntil.toMillis()).toBe(
+      START_TIME_MS + millisecondsInHour,
+    );
   });
 });
 
@@ -51,17 +56,19 @@ describe('completeShare', () => {
     const server = await startTestServer();
     const { code, uploadTarget, ownerRequest } = await server.createShare();
     await uploadBytes(uploadTarget);
-    server.advanceTime(5 * MINUTE_MS);
+    server.advanceTime(5 * millisecondsInMinute);
     expect(await server.call('completeShare', ownerRequest)).toEqual({
       expiresAt: '2027-01-16T14:05:00.000Z',
     });
-    expect((await server.readDocument(code))?.uploadedAt?.toMillis()).toBe(START_TIME_MS + 5 * MINUTE_MS);
+    expect((await server.readDocument(code))?.uploadedAt?.toMillis()).toBe(
+      START_TIME_MS + 5 * millisecondsInMinute,
+    );
   });
 
   test('keeps the first expiry when called again', async () => {
     const server = await startTestServer();
     const { ownerRequest } = await server.createReadyShare();
-    server.advanceTime(DAY_MS);
+    server.advanceTime(millisecondsInDay);
     expect(await server.call('completeShare', ownerRequest)).toEqual({
       expiresAt: '2027-01-16T14:00:00.000Z',
     });
@@ -92,7 +99,7 @@ describe('completeShare', () => {
     const server = await startTestServer();
     const { uploadTarget, ownerRequest } = await server.createShare();
     await uploadBytes(uploadTarget);
-    server.advanceTime(DAY_MS);
+    server.advanceTime(millisecondsInDay);
     await expect(server.call('completeShare', ownerRequest)).rejects.toMatchObject({ reason: 'refused' });
   });
 

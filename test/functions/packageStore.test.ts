@@ -1,10 +1,10 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { AwsClient } from 'aws4fetch';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { startFakeObjectStore, type FakeObjectStore } from '../../dev/backend/fakeObjectStore';
 import { LOCAL_STORE_CREDENTIALS } from '../../dev/backend/localSettings';
-import { MINUTE_MS } from '../../functions/src/durations';
 import { createPackageBucket, type BucketSettings } from '../../functions/src/packageBucket';
 import { CancellationError } from '../../src/lib/async/task';
 import { devicePackageStore as store } from '../../src/services/device/sharing/devicePackageStore';
@@ -110,18 +110,22 @@ describe.each(stores)("the phone's PackageStore and the server's bucket, on %s",
   });
 
   test('an upload target works after 14 minutes', async () => {
-    await store.put(await getBucket(14 * MINUTE_MS).signUpload(packageKey, SIZE_BYTES), SOURCE, {});
+    await store.put(
+      await getBucket(14 * millisecondsInMinute).signUpload(packageKey, SIZE_BYTES),
+      SOURCE,
+      {},
+    );
     expect(await getBucket().getSizeBytes(packageKey)).toBe(SIZE_BYTES);
   });
 
   test('an upload target is refused after 16 minutes', async () => {
-    const target = await getBucket(16 * MINUTE_MS).signUpload(packageKey, SIZE_BYTES);
+    const target = await getBucket(16 * millisecondsInMinute).signUpload(packageKey, SIZE_BYTES);
     await expect(store.put(target, SOURCE, {})).rejects.toMatchObject(REFUSED);
   });
 
   test('a download target is refused after 16 minutes', async () => {
     await putPackage();
-    const target = await getBucket(16 * MINUTE_MS).signDownload(packageKey);
+    const target = await getBucket(16 * millisecondsInMinute).signDownload(packageKey);
     await expect(store.get(target, DESTINATION, {})).rejects.toMatchObject(REFUSED);
   });
 

@@ -1,7 +1,7 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { randomUUID } from 'node:crypto';
 
 import { getClientAddress } from '../../functions/src/clientAddress';
-import { HOUR_MS, MINUTE_MS } from '../../functions/src/durations';
 import type { ShareError } from '../../src/lib/share/shareError';
 import { buildCreateRequest, DEVICE_ID, startTestServer } from './support/testServer';
 
@@ -24,7 +24,7 @@ async function startServerAtLookupLimit() {
 describe('failed lookups', () => {
   test('at the limit, the error says when to try again', async () => {
     const { server } = await startServerAtLookupLimit();
-    server.advanceTime(20 * MINUTE_MS);
+    server.advanceTime(20 * millisecondsInMinute);
     await expect(server.resolveCode(UNKNOWN_CODE)).rejects.toMatchObject({
       reason: 'rateLimited',
       retryAfterS: 40 * 60,
@@ -43,7 +43,7 @@ describe('failed lookups', () => {
 
   test('the limit ends with its hour', async () => {
     const { server, share } = await startServerAtLookupLimit();
-    server.advanceTime(HOUR_MS);
+    server.advanceTime(millisecondsInHour);
     expect(await getOutcome(server.resolveCode(share.code))).toBe('ok');
   });
 

@@ -1,4 +1,5 @@
-import { DAY_MS } from '../../functions/src/durations';
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { startTestServer } from './support/testServer';
 
 const NOT_FOUND = { reason: 'notFound', message: 'Code not found or expired' };
@@ -23,14 +24,14 @@ test('the download target serves the package', async () => {
 test('a code works until the last millisecond of its 7 days', async () => {
   const server = await startTestServer();
   const { code } = await server.createReadyShare();
-  server.advanceTime(7 * DAY_MS - 1);
+  server.advanceTime(7 * millisecondsInDay - 1);
   expect((await server.resolveCode(code)).preview.name).toBe('Rose Bay');
 });
 
 test('a code expires after 7 days although the schedule never ran', async () => {
   const server = await startTestServer();
   const { code } = await server.createReadyShare();
-  server.advanceTime(7 * DAY_MS);
+  server.advanceTime(7 * millisecondsInDay);
   await expect(server.resolveCode(code)).rejects.toMatchObject(NOT_FOUND);
 });
 

@@ -1,4 +1,5 @@
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import {
   collection,
   collectionGroup,
@@ -32,7 +33,7 @@ beforeAll(async () => {
   });
   await environment.withSecurityRulesDisabled(async (context) => {
     const firestore = context.firestore();
-    const readableUntil = Timestamp.fromMillis(Date.now() + 3_600_000);
+    const readableUntil = Timestamp.fromMillis(Date.now() + millisecondsInHour);
     for (const path of [READABLE_SHARE, ...PRIVATE_DOCUMENTS]) {
       await setDoc(doc(firestore, path), { status: 'uploading', readableUntil });
     }
@@ -69,7 +70,7 @@ describe.each([
   });
 
   test('cannot query the readable shares', async () => {
-    const isReadable = where('readableUntil', '>', Timestamp.fromMillis(Date.now() + 60_000));
+    const isReadable = where('readableUntil', '>', Timestamp.fromMillis(Date.now() + millisecondsInMinute));
     await expect(getDocs(query(collection(createClient(), 'shares'), isReadable))).rejects.toMatchObject(
       DENIED,
     );

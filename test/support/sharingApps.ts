@@ -5,8 +5,6 @@ import type { ShareError } from '../../src/lib/share/shareError';
 import { getNoteCollection, getWaypointCollection } from '../../src/storage/tripRecords';
 import { buildNote, buildTrip, buildWaypoint } from './records';
 
-export const DAY_MS = 86_400_000;
-
 /** Adds a saved trip with one waypoint and one text note, and returns its id. */
 export async function addTripWithNote({ runtime }: HeadlessApp) {
   const trip = buildTrip();

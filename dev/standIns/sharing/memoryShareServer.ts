@@ -1,9 +1,11 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { generateOwnerToken, generateShareCode } from '../../../functions/src/credentials';
-import { COMPLETION_PERIOD_MS, DAY_MS } from '../../../functions/src/durations';
 import { createEmitter } from '../../../src/lib/async/emitter';
 import { throwIfCancelled } from '../../../src/lib/async/task';
 import { toIsoDateTime } from '../../../src/lib/model/fields';
 import {
+  COMPLETION_PERIOD_MS,
   checkShareSize,
   parseShareRequest,
   SHARE_LIFETIME_DAYS,
@@ -70,7 +72,7 @@ const HANDLERS: {
     const share = getOwnedShare(request);
     if (hasStatus(share, 'uploading', nowMs)) {
       if (!share.packageBytes) throw new ShareError('notUploaded', 'the package is missing');
-      const expiresAt = toIsoDateTime(nowMs + SHARE_LIFETIME_DAYS * DAY_MS);
+      const expiresAt = toIsoDateTime(nowMs + SHARE_LIFETIME_DAYS * millisecondsInDay);
       updateShare(request.code, share, { status: 'ready', expiresAt });
     }
     if (!hasStatus(share, 'ready', nowMs)) throw new ShareError('refused', 'the share cannot be completed');

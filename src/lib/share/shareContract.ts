@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import * as z from 'zod';
 
 import { dateTimeSchema, idSchema, nameSchema, utcOffsetSchema } from '../model/fields';
@@ -6,6 +7,11 @@ import { ShareError } from './shareError';
 
 export const MAX_SHARE_SIZE_BYTES = 500_000_000;
 export const SHARE_LIFETIME_DAYS = 7;
+/**
+ * How long after its creation a share can be completed. It far exceeds the life of the upload URL,
+ * because a transfer that has started runs on, and iOS can finish one while the app sleeps.
+ */
+export const COMPLETION_PERIOD_MS = millisecondsInDay;
 export const SHARE_COLLECTION = 'shares';
 
 /** A revoked share has the status `expired`. */

@@ -1,10 +1,11 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { relaunchHeadlessApp } from '../../../dev/standIns/headlessApp';
 import { findMemoryShare } from '../../../dev/standIns/sharing/memoryShareServer';
 import { ShareError } from '../../../src/lib/share/shareError';
 import { deleteTrip } from '../../../src/store/workflows/deleteTrip';
 import {
   addTripWithNote,
-  DAY_MS,
   failNextCall,
   holdNextTransfer,
   launchSender,
@@ -50,7 +51,7 @@ test('a share that the server no longer has counts as revoked', async () => {
 
 test('an expired code is forgotten at the next launch', async () => {
   const sender = await launchSharedSender();
-  sender.services.clock.advanceTime(7 * DAY_MS);
+  sender.services.clock.advanceTime(7 * millisecondsInDay);
   const { runtime } = await relaunchHeadlessApp(sender);
   expect(runtime.database.listIds('shares')).toEqual([]);
   expect(runtime.trips.findTrip(sender.tripId)?.sharedCode).toBeNull();
@@ -71,7 +72,7 @@ describe('deleting a trip', () => {
 
   test('offline reports nothing for a code that has expired', async () => {
     const { runtime, services, tripId } = await launchSharedSender();
-    services.clock.advanceTime(7 * DAY_MS);
+    services.clock.advanceTime(7 * millisecondsInDay);
     services.networkConditions.setState({ network: 'offline' });
     expect(await deleteTrip(runtime, tripId)).toEqual({ hasLiveShare: false });
   });

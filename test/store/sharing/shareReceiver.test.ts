@@ -1,8 +1,10 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { launchHeadlessApp, type HeadlessApp } from '../../../dev/standIns/headlessApp';
 import { findMemoryShare } from '../../../dev/standIns/sharing/memoryShareServer';
 import { TEMPORARY_DIRECTORY } from '../../../src/lib/model/filePath';
 import { STALL_TIMEOUT_MS } from '../../../src/store/sharing/runTransfer';
-import { DAY_MS, holdNextTransfer, launchSharedSender } from '../../support/sharingApps';
+import { holdNextTransfer, launchSharedSender } from '../../support/sharingApps';
 
 const getTrips = ({ runtime }: HeadlessApp) => runtime.trips.state.getState().trips;
 
@@ -43,7 +45,7 @@ describe('finding a trip', () => {
 
   test('fails for an expired code', async () => {
     const { receiver, services, code } = await launchRecipient();
-    services.clock.advanceTime(7 * DAY_MS);
+    services.clock.advanceTime(7 * millisecondsInDay);
     await receiver.findTrip(code);
     expect(receiver.state.getState()).toMatchObject({ phase: 'lookupFailed', error: { reason: 'notFound' } });
   });
