@@ -1,10 +1,11 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { findMemoryShare } from '../../dev/standIns/sharing/memoryShareServer';
 import { normalizeCodeInput } from '../../src/lib/share/shareCode';
 import { ShareError } from '../../src/lib/share/shareError';
 import { launchNativeApp, pressButton, renderApp } from '../support/renderApp';
-import { addTripWithNote, DAY_MS, failNextCall, holdNextTransfer, shareTrip } from '../support/sharingApps';
+import { addTripWithNote, failNextCall, holdNextTransfer, shareTrip } from '../support/sharingApps';
 
 async function launchSender() {
   const app = await launchNativeApp();
@@ -60,6 +61,26 @@ test('over 500 MB, it gives the reason and sharing is disabled', async () => {
   await sender.openScreen();
   expect(await screen.findByText(/A shared trip can be up to 500 MB/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Get share code' })).toBeDisabled();
+});
+
+describe('a trip with too many points', () => {
+  beforeEach(async () => {
+    const { runtime, tripId, openScreen } = await launchSender();
+    await runtime.trips.updateTrip(tripId, { pointCount: 400_001 });
+    await openScreen();
+    await startSharing();
+    await screen.findByText('This trip is too long');
+  });
+
+  test('is refused with the limit', () => {
+    expect(
+      screen.getByText('A package holds up to 400,000 track points. Your trip is safe on this phone.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('offers no Retry', () => {
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
 });
 
 test('a trip that cannot be read offers Retry', async () => {
@@ -161,7 +182,7 @@ describe('with a live code', () => {
 test('an expired code is not shown', async () => {
   const sender = await launchSender();
   await shareTrip(sender, sender.tripId);
-  sender.services.clock.advanceTime(7 * DAY_MS);
+  sender.services.clock.advanceTime(7 * millisecondsInDay);
   await sender.openScreen();
   expect(await screen.findByText(/to upload/)).toBeOnTheScreen();
 });

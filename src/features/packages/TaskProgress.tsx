@@ -23,7 +23,7 @@ export function TaskProgress({ label, fraction, detail, onCancel }: TaskProgress
         <AppText variant="section" style={styles.label}>
           {label}
         </AppText>
-        <AppText variant="figureMd" aria-hidden>
+        <AppText variant="figureMd" maxFontSizeMultiplier={1} aria-hidden>
           {translate('packages.percent', { percent: Math.round(fraction * 100) })}
         </AppText>
       </View>
@@ -40,7 +40,7 @@ export function TaskProgress({ label, fraction, detail, onCancel }: TaskProgress
 
 const styles = StyleSheet.create({
   column: { alignSelf: 'stretch', gap: SPACE.sm },
-  heading: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.md },
-  label: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.md },
+  label: { flexGrow: 1 },
   cancel: { marginTop: SPACE.md },
 });

@@ -25,14 +25,6 @@ export function usePackageTask<Result>(): PackageTaskControls<Result> {
   useScreenAwake(`package-${useId()}`, state.status === 'running');
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  function showProgress(exactFraction: number): void {
-    // Whole percents bound the number of renders.
-    const fraction = Math.floor(exactFraction * 100) / 100;
-    setState((current) =>
-      current.status === 'running' && fraction > current.fraction ? { status: 'running', fraction } : current,
-    );
-  }
-
   async function observeTask(
     runTask: (options: TaskOptions) => Promise<Result | null>,
   ): Promise<TaskState<Result>> {
@@ -42,7 +34,7 @@ export function usePackageTask<Result>(): PackageTaskControls<Result> {
     try {
       const result = await runTask({
         signal,
-        onProgress: (fraction) => signal.aborted || showProgress(fraction),
+        onProgress: (fraction) => signal.aborted || setState({ status: 'running', fraction }),
       });
       return result === null ? { status: 'idle' } : { status: 'succeeded', result };
     } catch (error) {

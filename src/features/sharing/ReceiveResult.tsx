@@ -12,11 +12,10 @@ import { AppText } from '../../ui/AppText';
 import { Badge } from '../../ui/Badge';
 import { Card, Divider } from '../../ui/Card';
 import { Figure } from '../../ui/Figure';
-import { ControlRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
-import { RowGroup } from '../../ui/RowGroup';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { StepCard } from '../packages/StepCard';
 import { describeTransferError } from './describeShareError';
 import { IconNote } from './IconNote';
 import { TransferProgress } from './TransferProgress';
@@ -25,14 +24,13 @@ function CodeSteps(): ReactElement {
   return (
     <>
       <SectionHeading title={translate('sharing.receive.stepsHeading')} />
-      <RowGroup>
-        <ControlRow icon="numeric-1-circle-outline" title={translate('sharing.receive.steps.open')} />
-        <ControlRow icon="numeric-2-circle-outline" title={translate('sharing.receive.steps.share')} />
-        <ControlRow
-          icon="numeric-3-circle-outline"
-          title={translate('sharing.receive.steps.expiry', { dayCount: SHARE_LIFETIME_DAYS })}
-        />
-      </RowGroup>
+      <StepCard
+        steps={[
+          translate('sharing.receive.steps.open'),
+          translate('sharing.receive.steps.share'),
+          translate('sharing.receive.steps.expiry', { dayCount: SHARE_LIFETIME_DAYS }),
+        ]}
+      />
     </>
   );
 }

@@ -10,6 +10,7 @@ import type { WaypointEntry } from '../../lib/waypoints/waypointEntry';
 import { Button } from '../../ui/Button';
 import { ControlRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
+import { RetryNotice } from '../../ui/RetryViews';
 import { RowGroup } from '../../ui/RowGroup';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { LoadingPanel } from '../../ui/StatusPanel';
@@ -108,14 +109,11 @@ export function ShareOffer({ trip }: { trip: Trip }): ReactElement {
       {contents.status === 'loading' && <LoadingPanel />}
       {contents.status === 'ready' && <ContentRows {...contents.value} />}
       {contents.status === 'failed' && (
-        <Notice
-          tone="poor"
-          icon="alert-circle-outline"
+        <RetryNotice
           title={translate('sharing.share.readFailed.title')}
           message={translate('sharing.share.readFailed.message')}
-        >
-          <Button label={translate('common.retry')} size="compact" onPress={contents.retry} />
-        </Notice>
+          onRetry={contents.retry}
+        />
       )}
     </ShareLayout>
   );

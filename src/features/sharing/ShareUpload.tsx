@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useRuntime } from '../../hooks/useRuntime';
 import { translate } from '../../i18n/translate';
 import type { Trip } from '../../lib/model/trip';
+import { PackageError } from '../../lib/package/packageError';
 import { hasShareErrorReason } from '../../lib/share/shareError';
 import type { Upload } from '../../store/sharing/shareSender';
 import type { UploadProgress } from '../../store/sharing/shareUploader';
@@ -19,6 +20,13 @@ import { describeTransferError } from './describeShareError';
 import { ShareLayout } from './ShareLayout';
 import { TransferProgress } from './TransferProgress';
 import { useIsShortWindow } from './useIsShortWindow';
+
+/** A retry cannot succeed until the trip changes. */
+function isOverLimit(error: unknown): boolean {
+  return error instanceof PackageError
+    ? error.code !== 'insufficientSpace'
+    : hasShareErrorReason(error, 'tooLarge');
+}
 
 function ProgressCard({ progress }: { progress: UploadProgress }): ReactElement {
   const isShortWindow = useIsShortWindow();
@@ -56,7 +64,7 @@ function FailureCard({ error }: { error: unknown }): ReactElement {
 
 export function ShareUpload({ trip, upload }: { trip: Trip; upload: Upload }): ReactElement {
   const { sender } = useRuntime().sharing;
-  const canRetry = upload.phase === 'failed' && !hasShareErrorReason(upload.error, 'tooLarge');
+  const canRetry = upload.phase === 'failed' && !isOverLimit(upload.error);
   return (
     <ShareLayout
       trip={trip}

@@ -3,12 +3,7 @@ import { translate } from '../../i18n/translate';
 import { PackageError } from '../../lib/package/packageError';
 import { MAX_SHARE_SIZE_BYTES } from '../../lib/share/shareContract';
 import { ShareError, type ShareErrorReason } from '../../lib/share/shareError';
-import { describePackageError } from '../packages/describePackageError';
-
-export interface ErrorText {
-  title: string;
-  message: string;
-}
+import { describeRefusal, type ErrorText } from '../packages/describePackageError';
 
 /** Rounds up, so that a retry after the stated delay is accepted. */
 function describeDelay(delayS: number): string {
@@ -36,9 +31,8 @@ export function describeShareError(error: unknown): ErrorText {
 
 /** Words a failed upload or download, and says what became of the user's data. */
 export function describeTransferError(error: unknown, direction: 'share' | 'receive'): ErrorText {
-  if (error instanceof PackageError) {
-    return describePackageError(error, direction === 'share' ? 'export' : 'import');
-  }
+  const outcomeText = translate(`sharing.error.outcome.${direction}`);
+  if (error instanceof PackageError) return describeRefusal(error, outcomeText);
   const { title, message } = describeShareError(error);
-  return { title, message: `${translate(`sharing.error.outcome.${direction}`)} ${message}` };
+  return { title, message: `${outcomeText} ${message}` };
 }

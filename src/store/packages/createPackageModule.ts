@@ -61,6 +61,17 @@ export interface PackageModule extends DirectoryStore {
   shareFile(file: DirectoryFile): Promise<void>;
 }
 
+/** Passes on only rising whole percents, since each report renders a screen. */
+function throttleProgress({ onProgress }: TaskOptions): TaskOptions['onProgress'] {
+  let lastPercent = 0;
+  return (fraction) => {
+    const percent = Math.floor(fraction * 100);
+    if (percent <= lastPercent) return;
+    lastPercent = percent;
+    onProgress?.(percent / 100);
+  };
+}
+
 export function createPackageModule(dependencies: PackageDependencies): PackageModule {
   const { services, holeshots } = dependencies;
   const { files, exportDirectory } = services;
@@ -76,7 +87,7 @@ export function createPackageModule(dependencies: PackageDependencies): PackageM
     return enqueue(() => {
       throwIfCancelled(options.signal);
       return runInWorkingDirectory(services, (workingDirectory) =>
-        performTask({ ...options, workingDirectory }),
+        performTask({ signal: options.signal, onProgress: throttleProgress(options), workingDirectory }),
       );
     });
   }
