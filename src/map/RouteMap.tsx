@@ -30,7 +30,9 @@ interface RouteMapProps {
   unit: SpeedUnit;
   /** Sent to the renderer whole whenever its identity changes. */
   route: readonly RoutePoint[];
-  /** The newest points of a growing route, starting with the last point of `route`. */
+  /** The middle part of a growing route, starting with the last point of `route`. */
+  recent?: readonly RoutePoint[];
+  /** The newest points of a growing route, starting with the last point of the part before. */
   tail?: readonly RoutePoint[];
   /** Takes the last colour of the speed ramp. */
   maxSpeedMps: number;
@@ -58,6 +60,7 @@ export function RouteMap(props: RouteMapProps): ReactElement {
   const {
     mapAssets,
     route,
+    recent = NO_POINTS,
     tail = NO_POINTS,
     maxSpeedMps,
     boat = null,
@@ -82,7 +85,7 @@ export function RouteMap(props: RouteMapProps): ReactElement {
     { pins, selectedPinId, onPinPress },
     viewport.zoom,
   );
-  const overlays = useMapOverlays({ gridExtent, route, tail, maxSpeedMps, crowdedPins, cursor });
+  const overlays = useMapOverlays({ gridExtent, route, recent, tail, maxSpeedMps, crowdedPins, cursor });
   const boatMarker: MapMarker | null = boat && {
     id: 'boat',
     label: translate('trips.map.boat'),

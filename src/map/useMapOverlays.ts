@@ -12,6 +12,7 @@ import { buildDotFeatures, buildRouteFeatures, getRampSpeedMps, selectSpeedStepM
 interface OverlayContent {
   gridExtent: GridExtent;
   route: readonly RoutePoint[];
+  recent: readonly RoutePoint[];
   tail: readonly RoutePoint[];
   maxSpeedMps: number;
   crowdedPins: readonly Coordinates[];
@@ -54,13 +55,15 @@ function useDotOverlay(id: DotKind, positions: readonly Coordinates[]): MapOverl
 
 /** Each overlay keeps its identity until its own content changes, so a fix does not resend the whole route. */
 export function useMapOverlays(content: OverlayContent): MapOverlay[] {
-  const { gridExtent, route, tail, maxSpeedMps, crowdedPins, cursor } = content;
+  const { gridExtent, route, recent, tail, maxSpeedMps, crowdedPins, cursor } = content;
+  const startPoint = route[0] ?? recent[0] ?? tail[0];
   return [
     useGridOverlay(gridExtent),
     useRouteOverlay('route', route, maxSpeedMps),
+    useRouteOverlay('recent', recent, maxSpeedMps),
     useRouteOverlay('tail', tail, maxSpeedMps),
     useDotOverlay('crowdedPins', crowdedPins),
-    useDotOverlay('start', (route.length > 0 ? route : tail).slice(0, 1)),
+    useDotOverlay('start', startPoint ? [startPoint] : []),
     useDotOverlay('cursor', cursor ? [cursor] : []),
   ];
 }

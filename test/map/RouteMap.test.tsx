@@ -96,6 +96,14 @@ test('a fix sends only the tail to the renderer', async () => {
   expect(changedOverlays.map(({ id }) => id)).toEqual(['tail']);
 });
 
+test('a change of the recent points sends only those to the renderer', async () => {
+  await renderMap({ recent: buildRoute(2) });
+  const previousData = getMapProps().overlays.map(({ data }) => data);
+  screen.rerender(buildMap({ recent: buildRoute(3) }));
+  const changedOverlays = getMapProps().overlays.filter(({ data }) => !previousData.includes(data));
+  expect(changedOverlays.map(({ id }) => id)).toEqual(['recent']);
+});
+
 describe('twenty pins, 100 m apart', () => {
   const pins = buildRoute(20).map((_, index) => ({
     id: String(index),

@@ -28,7 +28,7 @@ export function getMapProps(): MapSurfaceProps {
 }
 
 export function getOverlayFeatures(
-  overlayId: 'grid' | 'route' | 'tail' | 'crowdedPins' | 'start' | 'cursor',
+  overlayId: 'grid' | 'route' | 'recent' | 'tail' | 'crowdedPins' | 'start' | 'cursor',
 ) {
   return getMapProps().overlays.find(({ id }) => id === overlayId)!.data.features;
 }
