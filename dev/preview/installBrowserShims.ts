@@ -1,4 +1,4 @@
-import { TextInput } from 'react-native';
+import { BackHandler, TextInput } from 'react-native';
 
 const MAX_CLICK_DISTANCE_PX = 10;
 
@@ -21,6 +21,9 @@ function suppressClickAfterDrag(): void {
 export function installBrowserShims(): void {
   // BottomSheetTextInput calls this on blur.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+  // react-native-web logs an error for each subscription.
+  BackHandler.addEventListener = () => ({ remove: () => {} });
 
   suppressClickAfterDrag();
 
