@@ -1,10 +1,10 @@
 import { median, sum } from 'd3-array';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import type { RawFix } from '../../src/lib/model/sensorReadings';
 import { launchHeadlessApp, type HeadlessApp } from '../standIns/headlessApp';
 import type { Disk } from '../standIns/headlessEnvironment';
 
-const MS_PER_DAY = 24 * 3600 * 1000;
 const MISDATED_FIX_INTERVAL_MS = 1000;
 
 /** Delivers each fix at its own time. The clock never goes back, nor follows a fix that is days off. */
@@ -15,7 +15,7 @@ export async function deliverFixes(
   for (const fix of fixes) {
     const leadMs = fix.timestampMs - services.clock.getTimeMs();
     services.clock.advanceTime(
-      Math.abs(leadMs) > MS_PER_DAY ? MISDATED_FIX_INTERVAL_MS : Math.max(0, leadMs),
+      Math.abs(leadMs) > millisecondsInDay ? MISDATED_FIX_INTERVAL_MS : Math.max(0, leadMs),
     );
     await services.location.emitFixes([fix]);
   }
@@ -24,7 +24,9 @@ export async function deliverFixes(
 /** Starts a trip on a fresh installation at the time of the log's first fix, records the log and saves it. */
 export async function recordTrackLog(fixes: RawFix[]): Promise<{ app: HeadlessApp; tripId: string }> {
   const medianTimeMs = median(fixes, ({ timestampMs }) => timestampMs) ?? 0;
-  const firstFix = fixes.find(({ timestampMs }) => Math.abs(timestampMs - medianTimeMs) < 30 * MS_PER_DAY);
+  const firstFix = fixes.find(
+    ({ timestampMs }) => Math.abs(timestampMs - medianTimeMs) < 30 * millisecondsInDay,
+  );
   const app = await launchHeadlessApp({ startTimeMs: firstFix?.timestampMs });
   const { recording } = app.runtime;
   await recording.startTrip();

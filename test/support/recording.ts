@@ -1,5 +1,7 @@
+import { deliverFixes } from '../../dev/simulator/recordTrackLog';
 import { createHeadlessServices } from '../../dev/standIns/createHeadlessServices';
 import { launchHeadlessApp, type HeadlessApp } from '../../dev/standIns/headlessApp';
+import type { RawFix } from '../../src/lib/model/sensorReadings';
 import { readTrackPoints } from '../../src/storage/trackRepository';
 import { createRuntime } from '../../src/store/createRuntime';
 import { START_TIME_MS } from './fixes';
@@ -25,4 +27,10 @@ export async function readStoredPoints({ runtime }: HeadlessApp, tripId: string)
 export async function saveAndReadTrip(app: HeadlessApp) {
   const tripId = await app.runtime.recording.saveTrip('Test trip');
   return { trip: app.runtime.trips.findTrip(tripId)!, points: await readStoredPoints(app, tripId) };
+}
+
+export async function recordFixes(fixes: RawFix[]) {
+  const app = await launchRecordingApp();
+  await deliverFixes(app, fixes);
+  return { app, ...(await saveAndReadTrip(app)) };
 }

@@ -1,7 +1,9 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 /** A fix may be dated this far ahead of the clock, and counts as prompt up to this far behind it. */
 export const CLOCK_TOLERANCE_MS = 5000;
 /** The system can hold a batch back for minutes, but not for a day. */
-const MAX_DELIVERY_DELAY_MS = 24 * 3600 * 1000;
+const MAX_DELIVERY_DELAY_MS = millisecondsInDay;
 
 /**
  * Maps the receiver's time to the device's clock. One offset serves all fixes, so that a batch keeps

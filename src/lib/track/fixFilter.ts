@@ -15,6 +15,9 @@ const STEP_TOLERANCE_M = 10;
 const STEP_TOLERANCE_MPS = 2;
 /** In a gap, the boat may have gone this much faster than at either end. */
 const GAP_TOLERANCE_MPS = 15;
+/** Within a longer interval the boat can turn round, so its step may be any amount shorter than its path. */
+const MAX_STRAIGHT_INTERVAL_S = 3;
+const MIN_UNDER_WAY_SPEED_MPS = 1;
 const MAX_CONSECUTIVE_OUTLIERS = 5;
 const ACCELERATION_BASELINE_S = 0.5;
 /** A course between two positions is noise below this step. */
@@ -66,14 +69,20 @@ function isUnderWay(fixes: readonly RawFix[], accuracyM: number): boolean {
   );
 }
 
+/** A zero stays missing through turns and slow stretches, for as long as the positions keep moving. */
+function isStillUnderWay(previous: FilteredFix | undefined, fix: RawFix): boolean {
+  if (!previous || previous.isSpeedMeasured) return false;
+  return computeDistanceM(previous, fix) >= MIN_UNDER_WAY_SPEED_MPS * computeIntervalS(previous, fix);
+}
+
 /** Replaces each platform's marker of a missing value with null. Android's marker is 0, also a real value. */
-function clearMissingValues(fix: RawFix, receivedFixes: readonly RawFix[]): RawFix {
+function clearMissingValues(fix: RawFix, receivedFixes: readonly RawFix[], previous?: FilteredFix): RawFix {
   const { speedMps, courseDeg, accuracyM } = fix;
   const hasCourse = courseDeg !== null && courseDeg > 0 && courseDeg <= 360;
   const isZeroMissing =
     speedMps === 0 &&
     (!hasCourse || receivedFixes.every((recent) => recent.speedMps === 0)) &&
-    isUnderWay(receivedFixes, accuracyM);
+    (isStillUnderWay(previous, fix) || isUnderWay(receivedFixes, accuracyM));
   const hasSpeed = speedMps !== null && speedMps >= 0 && speedMps <= MAX_SPEED_MPS && !isZeroMissing;
   return { ...fix, speedMps: hasSpeed ? speedMps : null, courseDeg: hasCourse ? courseDeg % 360 : null };
 }
@@ -90,7 +99,10 @@ function isPlausibleStep(previous: RawFix, fix: RawFix, stepM: number): boolean 
     return impliedSpeedMps <= Math.max(previousSpeedMps, speedMps) + GAP_TOLERANCE_MPS;
   }
   const expectedStepM = ((previousSpeedMps + speedMps) / 2) * intervalS;
-  return Math.abs(stepM - expectedStepM) <= STEP_TOLERANCE_M + STEP_TOLERANCE_MPS * intervalS;
+  const toleranceM =
+    Math.max(STEP_TOLERANCE_M, previous.accuracyM + fix.accuracyM) + STEP_TOLERANCE_MPS * intervalS;
+  const minStepM = intervalS > MAX_STRAIGHT_INTERVAL_S ? 0 : expectedStepM - toleranceM;
+  return stepM >= minStepM && stepM <= expectedStepM + toleranceM;
 }
 
 function addOutlier(outliers: readonly RawFix[], fix: RawFix): RawFix[] {
@@ -131,7 +143,7 @@ export function filterFix(filter: FixFilter, rawFix: RawFix): { filter: FixFilte
   if (!isInOrder || !hasPosition(rawFix) || rawFix.accuracyM > MAX_ACCURACY_M) return { filter, fixes: [] };
 
   const receivedFixes = appendToHistory(filter.receivedFixes, rawFix);
-  const fix = clearMissingValues(rawFix, receivedFixes);
+  const fix = clearMissingValues(rawFix, receivedFixes, filter.acceptedFixes.at(-1));
   const previous = filter.acceptedFixes.at(-1) ?? filter.unconfirmedFix;
   const stepM = previous ? computeDistanceM(previous, fix) : 0;
 

@@ -5,6 +5,9 @@ import { GRAVITY_MPS2 } from '../units/speed';
 import { computeIntervalS, MAX_CONTINUOUS_INTERVAL_S, type TimedPosition } from './fixHistory';
 
 const WINDOW_LENGTH = 5;
+/** A slower receiver's window has this many samples, once they span MIN_WINDOW_DURATION_S. */
+const SPARSE_WINDOW_LENGTH = 3;
+const MIN_WINDOW_DURATION_S = 3.6;
 /** Thins a faster receiver to about 1 Hz, so that a window spans about 4 s at any rate. */
 const MIN_SAMPLE_INTERVAL_S = 0.9;
 /** The acceleration is the slope across this many successive medians, about 2 s. */
@@ -37,10 +40,23 @@ export function createPeakTracker(maxSpeedMps: number, maxAccelG: number): PeakT
   return { maxSpeedMps, maxAccelG, window: [], medians: [] };
 }
 
+function measureDurationS(samples: readonly SpeedSample[]): number {
+  const [first, last] = [samples[0], samples.at(-1)];
+  return first && last ? computeIntervalS(first, last) : 0;
+}
+
+/** The speed that both ends of a gap and the straight line between them bear out. */
+function computeGapSpeedMps(start: SpeedSample, end: SpeedSample): number {
+  return Math.min(start.speedMps, end.speedMps, computeDistanceM(start, end) / computeIntervalS(start, end));
+}
+
 /** Returns null unless the window is full and its path agrees with its speeds. */
-function findTrustedMedian(window: readonly WindowSample[]): SpeedSample | null {
-  const middleIndex = (WINDOW_LENGTH - 1) / 2;
-  const [first, centre, last] = [window[0], window[middleIndex], window[WINDOW_LENGTH - 1]];
+function findTrustedMedian(samples: readonly WindowSample[]): SpeedSample | null {
+  const isSparse = measureDurationS(samples.slice(-SPARSE_WINDOW_LENGTH)) >= MIN_WINDOW_DURATION_S;
+  const length = isSparse ? SPARSE_WINDOW_LENGTH : WINDOW_LENGTH;
+  const window = samples.slice(-length);
+  const middleIndex = (length - 1) / 2;
+  const [first, centre, last] = [window[0], window[middleIndex], window[length - 1]];
   if (!first || !centre || !last) return null;
   const integralM = last.integralM - first.integralM;
   const errorM = Math.abs(last.pathM - first.pathM - integralM);
@@ -54,10 +70,18 @@ function computeSlopeG(medians: readonly SpeedSample[]): number {
   return first && last ? (last.speedMps - first.speedMps) / computeIntervalS(first, last) / GRAVITY_MPS2 : 0;
 }
 
-export function addPeakSample(tracker: PeakTracker, sample: SpeedSample): PeakTracker {
+export function addPeakSample(
+  tracker: PeakTracker,
+  sample: SpeedSample,
+  isSpeedMeasured: boolean,
+): PeakTracker {
   const previous = tracker.window.at(-1);
   if (!previous || computeIntervalS(previous, sample) > MAX_CONTINUOUS_INTERVAL_S) {
-    return { ...tracker, window: [{ ...sample, pathM: 0, integralM: 0 }], medians: [] };
+    const maxSpeedMps = Math.max(
+      tracker.maxSpeedMps,
+      previous && isSpeedMeasured ? computeGapSpeedMps(previous, sample) : 0,
+    );
+    return { ...tracker, maxSpeedMps, window: [{ ...sample, pathM: 0, integralM: 0 }], medians: [] };
   }
   const intervalS = computeIntervalS(previous, sample);
   if (intervalS < MIN_SAMPLE_INTERVAL_S) return tracker;
@@ -66,7 +90,11 @@ export function addPeakSample(tracker: PeakTracker, sample: SpeedSample): PeakTr
   const integralM = previous.integralM + ((previous.speedMps + sample.speedMps) / 2) * intervalS;
   const window = [...tracker.window, { ...sample, pathM, integralM }].slice(-WINDOW_LENGTH);
   const median = findTrustedMedian(window);
-  const medians = median ? [...tracker.medians, median].slice(-SLOPE_LENGTH) : [];
+  // A change of the window's length can repeat a centre or step back from it.
+  const earlierMedians = tracker.medians.filter(
+    ({ timestampMs }) => median && timestampMs < median.timestampMs,
+  );
+  const medians = median ? [...earlierMedians, median].slice(-SLOPE_LENGTH) : [];
   return {
     maxSpeedMps: Math.max(tracker.maxSpeedMps, median?.speedMps ?? 0),
     maxAccelG: Math.max(tracker.maxAccelG, computeSlopeG(medians)),

@@ -1,12 +1,21 @@
-import { sum } from 'd3-array';
-
+import { computeDistanceM } from '../geo/coordinates';
 import type { TrackPoint } from '../model/trackPoint';
-import { appendToHistory, computeIntervalS, measurePath } from './fixHistory';
+import { appendToHistory, computeIntervalS } from './fixHistory';
 import { advanceOdometer, createOdometer, type Odometer } from './odometer';
 import { addPeakSample, createPeakTracker, type PeakTracker } from './peakTracker';
 
-/** Positions that wander cover much more path than displacement. */
-const MIN_STRAIGHTNESS = 0.7;
+/** A receiver at rest moves its position by up to this, even when it states a better accuracy. */
+const MIN_POSITION_NOISE_M = 10;
+const SPEED_BASELINE_S = 5;
+/** Displacement over path length. Above this, the difference is more likely noise than a turn. */
+const MIN_STRAIGHTNESS = 0.9;
+
+interface Speeds {
+  /** Follows turns, for the distance. */
+  pathMps: number;
+  /** Never overstates, for the peaks. */
+  straightMps: number;
+}
 
 /** The figures that accumulate over a trip. */
 export interface TrackTotals {
@@ -59,11 +68,33 @@ export function getTotals({ durationS, pointCount, odometer, peaks }: Statistics
   return { distanceM, durationS, movingTimeS, maxSpeedMps, maxAccelG, pointCount };
 }
 
-/** A speed from two successive positions carries their noise, so this takes it over the last 5 s. */
-function estimateSpeedMps(recentPoints: readonly TrackPoint[]): number | null {
-  const { displacementM, durationS, stepsM } = measurePath(recentPoints);
-  if (durationS === 0) return null;
-  return displacementM >= MIN_STRAIGHTNESS * sum(stepsM) ? displacementM / durationS : 0;
+/** The length of the path through those of `points` that are at least `minStepM` apart, and the last one. */
+function measureCoarsePathM(points: readonly TrackPoint[], minStepM: number): number {
+  let [vertex] = points;
+  let pathM = 0;
+  for (const point of points) {
+    const stepM = computeDistanceM(vertex ?? point, point);
+    if (stepM < minStepM && point !== points.at(-1)) continue;
+    pathM += stepM;
+    vertex = point;
+  }
+  return pathM;
+}
+
+/**
+ * A speed from two successive positions carries their noise, so this takes it over the last 5 s. Both speeds
+ * are 0 when the noise could explain them, which leaves the distance to the odometer's drift rule.
+ */
+function estimateSpeeds(recentPoints: readonly TrackPoint[], point: TrackPoint): Speeds {
+  const noiseM = Math.max(MIN_POSITION_NOISE_M, 2 * point.accuracyM);
+  const start = recentPoints[0] ?? point;
+  const durationS = computeIntervalS(start, point);
+  const displacementM = computeDistanceM(start, point);
+  const straightMps = durationS > 0 ? displacementM / durationS : point.speedMps;
+  if (straightMps * SPEED_BASELINE_S < noiseM) return { pathMps: 0, straightMps: 0 };
+  const pathM = measureCoarsePathM(recentPoints, noiseM);
+  const isTurning = displacementM < MIN_STRAIGHTNESS * pathM;
+  return { pathMps: isTurning ? pathM / durationS : straightMps, straightMps };
 }
 
 /** Takes constant time. Pass `isSpeedMeasured` false when the point's speed came from positions. */
@@ -76,14 +107,19 @@ export function accumulatePoint(
   const isSameSegment = previous?.segmentIndex === point.segmentIndex;
   const base = isSameSegment ? accumulator : createAccumulator(getTotals(accumulator));
   const recentPoints = appendToHistory(base.recentPoints, point);
-  const speedMps = (isSpeedMeasured ? null : estimateSpeedMps(recentPoints)) ?? point.speedMps;
+  const { pathMps, straightMps } = isSpeedMeasured
+    ? { pathMps: point.speedMps, straightMps: point.speedMps }
+    : estimateSpeeds(recentPoints, point);
   const { timestampMs, lat, lon, accuracyM } = point;
-  const sample = { timestampMs, lat, lon, accuracyM, speedMps };
+  const sample = { timestampMs, lat, lon, accuracyM };
+  const odometer = advanceOdometer(base.odometer, { ...sample, speedMps: pathMps });
+  // A position that jumps about within the drift radius would otherwise set the max speed of a boat at anchor.
+  const peakSpeedMps = !isSpeedMeasured && odometer.leg ? 0 : straightMps;
   return {
     durationS: base.durationS + (isSameSegment ? computeIntervalS(previous, point) : 0),
     pointCount: base.pointCount + 1,
-    odometer: advanceOdometer(base.odometer, sample),
-    peaks: addPeakSample(base.peaks, sample),
+    odometer,
+    peaks: addPeakSample(base.peaks, { ...sample, speedMps: peakSpeedMps }, isSpeedMeasured),
     recentPoints,
   };
 }

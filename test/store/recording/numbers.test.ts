@@ -4,16 +4,10 @@ import { countStoredBytes, deliverFixes } from '../../../dev/simulator/recordTra
 import { computeDestination, computeDistanceM } from '../../../src/lib/geo/coordinates';
 import type { RawFix } from '../../../src/lib/model/sensorReadings';
 import { buildFixes, driveBoat, START_POSITION, START_TIME_MS } from '../../support/fixes';
-import { launchRecordingApp, saveAndReadTrip } from '../../support/recording';
+import { launchRecordingApp, recordFixes, saveAndReadTrip } from '../../support/recording';
 
 const WEEK_ROLLOVER_MS = 1024 * 7 * 24 * 3600 * 1000;
 const FAR_POSITION = { lat: -37.86, lon: 144.9 };
-
-async function recordFixes(fixes: RawFix[]) {
-  const app = await launchRecordingApp();
-  await deliverFixes(app, fixes);
-  return { app, ...(await saveAndReadTrip(app)) };
-}
 
 function buildAnchoredHour(getSpeedMps: (random: number) => number | null) {
   const getRandom = randomLcg(0.42);
