@@ -1,3 +1,5 @@
+import { range } from 'd3-array';
+
 import type { TrackPoint } from '../model/trackPoint';
 
 /** One column of variable-length integers per field of a TrackPoint. */
@@ -22,6 +24,7 @@ const SCALES: Record<keyof TrackPoint, number> = {
 const RADIX = 32;
 const LAST_DIGIT_ZERO = '0'.charCodeAt(0);
 const INNER_DIGIT_ZERO = '_'.charCodeAt(0);
+/** Any other code is the difference from the previous value: odd codes are 0, 1, 2… and even codes -1, -2… */
 const NULL_CODE = 0;
 const NULL_TEXT = String.fromCharCode(LAST_DIGIT_ZERO + NULL_CODE);
 
@@ -30,16 +33,15 @@ const FIELDS = Object.keys(SCALES) as (keyof TrackPoint)[];
 /** A sequence of integers of at most 11 digits, which hold 53 bits. */
 const COLUMN_PATTERN = /^(?:[_-~]{0,10}[0-O])*$/;
 
-/** Stores each value as its difference from the one before: odd codes are 0, 1, 2… and even codes -1, -2… */
-function encodeDelta(delta: number): string {
-  let code = delta < 0 ? -2 * delta : 2 * delta + 1;
-  if (!Number.isSafeInteger(code)) throw new RangeError(`delta ${delta} is not a storable integer`);
-  let text = '';
-  for (; code >= RADIX; code = Math.floor(code / RADIX)) {
-    text += String.fromCharCode(INNER_DIGIT_ZERO + (code % RADIX));
-  }
-  return text + String.fromCharCode(LAST_DIGIT_ZERO + code);
+function formatCode(code: number): string {
+  if (!Number.isSafeInteger(code)) throw new RangeError(`code ${code} is not a storable integer`);
+  return code < RADIX
+    ? String.fromCharCode(LAST_DIGIT_ZERO + code)
+    : String.fromCharCode(INNER_DIGIT_ZERO + (code % RADIX)) + formatCode(Math.floor(code / RADIX));
 }
+
+/** Indexed by code. Nearly all codes have one or two digits. */
+const SHORT_CODE_TEXTS = range(RADIX ** 2).map(formatCode);
 
 function mapFields<Value>(getValue: (field: keyof TrackPoint) => Value): Record<keyof TrackPoint, Value> {
   return Object.fromEntries(FIELDS.map((field) => [field, getValue(field)])) as Record<
@@ -71,7 +73,9 @@ export function createChunkEncoder(): ChunkEncoder {
         continue;
       }
       const integer = modulus === null ? Math.round(value * scale) : Math.round(value * scale) % modulus;
-      text += encodeDelta(integer - lastInteger);
+      const delta = integer - lastInteger;
+      const code = delta < 0 ? -2 * delta : 2 * delta + 1;
+      text += SHORT_CODE_TEXTS[code] ?? formatCode(code);
       lastInteger = integer;
     }
     columns[field] += text;
@@ -94,21 +98,22 @@ export function encodePoints(points: readonly TrackPoint[]): EncodedPoints {
 /** `text` must match COLUMN_PATTERN. */
 function decodeColumn(text: string, scale: number): (number | null)[] {
   const values: (number | null)[] = [];
-  const { length } = text;
   let valueCount = 0;
   let integer = 0;
-  let charIndex = 0;
-  while (charIndex < length) {
-    let charCode = text.charCodeAt(charIndex++);
-    let code = 0;
-    let weight = 1;
-    for (; charCode >= INNER_DIGIT_ZERO; charCode = text.charCodeAt(charIndex++)) {
+  let code = 0;
+  let weight = 1;
+  for (let charIndex = 0, { length } = text; charIndex < length; charIndex++) {
+    const charCode = text.charCodeAt(charIndex);
+    if (charCode >= INNER_DIGIT_ZERO) {
       code += (charCode - INNER_DIGIT_ZERO) * weight;
       weight *= RADIX;
+      continue;
     }
     code += (charCode - LAST_DIGIT_ZERO) * weight;
-    integer += code % 2 === 1 ? (code - 1) / 2 : -code / 2;
+    integer += code & 1 ? (code - 1) / 2 : code / -2;
     values[valueCount++] = code === NULL_CODE ? null : integer / scale;
+    code = 0;
+    weight = 1;
   }
   return values;
 }
@@ -133,20 +138,23 @@ export function decodePoints(columns: EncodedPoints): TrackPoint[] | null {
   if (allColumns.some(({ length }) => length !== timestampsMs.length)) return null;
   if (requiredColumns.some((values) => values.includes(null))) return null;
 
-  const points = timestampsMs.map(
-    (timestampMs, index) =>
-      ({
-        timestampMs,
-        segmentIndex: segmentIndexes[index],
-        lat: lats[index],
-        lon: lons[index],
-        speedMps: speedsMps[index],
-        courseDeg: coursesDeg[index],
-        accuracyM: accuraciesM[index],
-        accelG: accelsG[index],
-        rollDeg: rollsDeg[index],
-        pitchDeg: pitchesDeg[index],
-      }) as TrackPoint,
-  );
-  return points.every(({ lat, lon }) => lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180) ? points : null;
+  const points: TrackPoint[] = [];
+  for (let index = 0; index < timestampsMs.length; index++) {
+    const point = {
+      timestampMs: timestampsMs[index],
+      segmentIndex: segmentIndexes[index],
+      lat: lats[index],
+      lon: lons[index],
+      speedMps: speedsMps[index],
+      courseDeg: coursesDeg[index],
+      accuracyM: accuraciesM[index],
+      accelG: accelsG[index],
+      rollDeg: rollsDeg[index],
+      pitchDeg: pitchesDeg[index],
+    } as TrackPoint;
+    const { lat, lon } = point;
+    if (lat < -90 || lat > 90 || lon < -180 || lon > 180) return null;
+    points[index] = point;
+  }
+  return points;
 }
