@@ -93,3 +93,19 @@ test('Location switched off without leaving the app is noticed when the fixes st
   await settlePromises();
   expect(app.getState().access).toBe('servicesOff');
 });
+
+test('a fix that times out while the receiver runs counts as lost', async () => {
+  const app = await launchWithGps();
+  await driveBoat(app, { count: 3 });
+  app.services.clock.advanceTime(5000);
+  expect(app.getState()).toMatchObject({ reading: null, hasHadFix: true });
+});
+
+test('a receiver that was switched off and on again has had no fix yet', async () => {
+  const app = await launchWithGps();
+  await driveBoat(app, { count: 3 });
+  app.releaseGps();
+  app.services.clock.advanceTime(5000);
+  app.runtime.gps.acquire();
+  expect(app.getState()).toMatchObject({ reading: null, hasHadFix: false });
+});

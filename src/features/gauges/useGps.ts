@@ -9,9 +9,8 @@ export function useLiveReading<Value>(selectValue: (reading: LiveReading) => Val
   return useStore(useRuntime().gps.state, ({ reading }) => reading && selectValue(reading));
 }
 
-/** Whether there has been a usable fix since the app was launched. */
 export function useHasHadFix(): boolean {
-  return useStore(useRuntime().gps.state, ({ lastPosition }) => lastPosition !== null);
+  return useStore(useRuntime().gps.state, ({ hasHadFix }) => hasHadFix);
 }
 
 export function useLocationAccess(): LocationAccess {

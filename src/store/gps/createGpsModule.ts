@@ -22,6 +22,8 @@ interface GpsState {
   reading: LiveReading | null;
   /** Of the latest fix, even one too inaccurate to use. Null after 5 s without any. */
   accuracyM: number | null;
+  /** Whether there has been a reading since the receiver was last switched on. */
+  hasHadFix: boolean;
   /** Outlives `reading`. `courseDeg` holds its last value below 2 km/h. */
   lastPosition: (Coordinates & { courseDeg: number | null }) | null;
 }
@@ -48,6 +50,7 @@ export function createGpsModule({ services, motion }: GpsDependencies): GpsModul
     access: 'undetermined',
     reading: null,
     accuracyM: null,
+    hasHadFix: false,
     lastPosition: null,
   }));
   const events = createEmitter<FixEvent>();
@@ -89,13 +92,14 @@ export function createGpsModule({ services, motion }: GpsDependencies): GpsModul
       accelG: motion.checkAcceleration(fix.accelG, fix.timestampMs),
     }));
     if (isCurrent(rawFix.timestampMs)) {
-      const { reading: previousReading, lastPosition } = state.getState();
+      const { reading: previousReading, hasHadFix, lastPosition } = state.getState();
       const fix = checkedFixes.at(-1) ?? (isUnconfirmed ? { ...rawFix, accelG: 0 } : null);
       const reading = fix ? createLiveReading(fix, fix.accelG) : previousReading;
       const courseDeg = reading?.headingDeg ?? lastPosition?.courseDeg ?? null;
       state.setState({
         reading,
         accuracyM: rawFix.accuracyM,
+        hasHadFix: hasHadFix || fix !== null,
         lastPosition: fix ? { lat: fix.lat, lon: fix.lon, courseDeg } : lastPosition,
       });
     }
@@ -152,7 +156,9 @@ export function createGpsModule({ services, motion }: GpsDependencies): GpsModul
       restartTimeout();
       void reconcileWatcher();
       return () => {
-        if (consumers.delete(consumer)) void reconcileWatcher();
+        if (!consumers.delete(consumer)) return;
+        if (consumers.size === 0) state.setState({ hasHadFix: false });
+        void reconcileWatcher();
       };
     },
     async requestAccess() {
