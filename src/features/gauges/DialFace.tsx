@@ -1,4 +1,4 @@
-import { memo, useEffect, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import Animated, { Easing, useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { G, Line, Path, Text } from 'react-native-svg';
 
@@ -94,7 +94,14 @@ export function DialFace({ speed, fullScale }: DialFaceProps): ReactElement {
   const length = useSharedValue(targetLength);
   const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: ARC_LENGTH - length.get() }));
 
-  useEffect(() => length.set(withTiming(targetLength, TIMING)), [length, targetLength]);
+  const hasSpeed = speed !== null;
+  const hadSpeed = useRef(hasSpeed);
+
+  useEffect(() => {
+    // A sweep up to the first reading would show an acceleration that did not happen.
+    length.set(hadSpeed.current && hasSpeed ? withTiming(targetLength, TIMING) : targetLength);
+    hadSpeed.current = hasSpeed;
+  }, [length, targetLength, hasSpeed]);
 
   return (
     <Svg width="100%" height="100%" viewBox={`0 0 ${DIAL_SIZE.width} ${DIAL_SIZE.height}`}>

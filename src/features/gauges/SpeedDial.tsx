@@ -7,9 +7,9 @@ import { selectFullScale } from '../../lib/gauges/dialScale';
 import { formatSpeedValue } from '../../lib/units/formatValues';
 import { convertSpeedFromMps, type SpeedUnit } from '../../lib/units/speed';
 import { AppText } from '../../ui/AppText';
+import { useLayoutSize } from '../../ui/useLayoutSize';
 import { DIAL_SIZE, DialFace } from './DialFace';
 import { useHasHadFix, useLiveReading } from './useGps';
-import { useMeasuredSize } from './useMeasuredSize';
 
 /** In the units of the dial's drawing. */
 const VALUE_TEXT = { top: 96, fontSize: 96 };
@@ -41,7 +41,7 @@ export function SpeedDial({ speedMps: givenSpeedMps, fullScaleMps, style }: Spee
   const unit = useSetting('units');
   const liveSpeedMps = useLiveReading((reading) => reading.speedMps);
   const hasHadFix = useHasHadFix();
-  const [box, onLayout] = useMeasuredSize(DIAL_SIZE);
+  const [box, onLayout] = useLayoutSize();
 
   const speedMps = givenSpeedMps ?? liveSpeedMps;
   const speed = speedMps === null ? null : convertSpeedFromMps(speedMps, unit);

@@ -4,8 +4,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../hooks/useRuntime';
 import { translate } from '../../i18n/translate';
 import { RADIUS } from '../../theme/metrics';
-import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
+import { RetryNotice } from '../../ui/RetryViews';
 import { LocationAccessNotice } from '../gauges/LocationAccessNotice';
 import { useLiveReading, useLocationAccess } from '../gauges/useGps';
 import { useRecording } from './useRecording';
@@ -32,18 +32,11 @@ export function RecordingNotice(): ReactElement | null {
   if (isFailing) {
     return (
       <NoticeArea>
-        <Notice
-          tone="poor"
-          icon="content-save-alert-outline"
+        <RetryNotice
           title={translate('recording.writeFailure.title')}
           message={translate('recording.writeFailure.message')}
-        >
-          <Button
-            label={translate('common.retry')}
-            size="compact"
-            onPress={() => void recording.flushPoints()}
-          />
-        </Notice>
+          onRetry={() => void recording.flushPoints()}
+        />
       </NoticeArea>
     );
   }

@@ -9,6 +9,8 @@ const SIDE_DOCK_WIDTH = { fraction: 0.42, min: 296, max: 400 };
 const MIN_REGULAR_SIZE = { width: 375, height: 660 };
 /** The same for the large speed figure alone, which needs less height beside the map than below it. */
 const MIN_LARGE_SPEED_SIZE = { width: 350, heightBelowMap: 600, heightBesideMap: 350 };
+/** That figure does not grow with the text size, so its row grows by only this share of the enlargement. */
+const SPEED_ROW_GROWTH = 0.17;
 
 export interface RecordingLayout {
   /** Null when the dock is below the map. */
@@ -26,15 +28,20 @@ export function useRecordingLayout(): RecordingLayout {
   const { fraction, min, max } = SIDE_DOCK_WIDTH;
   const sideDockWidth = isLandscape ? clampValue(width * fraction, min, max) : null;
   const textScale = Math.max(1, fontScale);
-  const hasRoom = (minWidth: number, minHeight: number): boolean =>
-    (sideDockWidth ?? width) >= minWidth * textScale && height - top - bottom >= minHeight * textScale;
+  const speedRowScale = 1 + SPEED_ROW_GROWTH * (textScale - 1);
+  const hasRoom = (minWidth: number, minHeight: number, scale: number): boolean =>
+    (sideDockWidth ?? width) >= minWidth * scale && height - top - bottom >= minHeight * scale;
 
   const { heightBelowMap, heightBesideMap } = MIN_LARGE_SPEED_SIZE;
-  const isCompact = !hasRoom(MIN_REGULAR_SIZE.width, MIN_REGULAR_SIZE.height);
+  const isCompact = !hasRoom(MIN_REGULAR_SIZE.width, MIN_REGULAR_SIZE.height, textScale);
   return {
     sideDockWidth,
     isCompact,
     hasDial: isLandscape && !isCompact,
-    hasLargeSpeed: hasRoom(MIN_LARGE_SPEED_SIZE.width, isLandscape ? heightBesideMap : heightBelowMap),
+    hasLargeSpeed: hasRoom(
+      MIN_LARGE_SPEED_SIZE.width,
+      isLandscape ? heightBesideMap : heightBelowMap,
+      speedRowScale,
+    ),
   };
 }
