@@ -21,7 +21,7 @@ interface RecordingMapProps {
 export function RecordingMap({ tripId, isFollowing, ...props }: RecordingMapProps): ReactElement {
   const { gps, services } = useRuntime();
   const unit = useSetting('units');
-  const { history, tail } = useRecording(({ route }) => route);
+  const { history, recent, tail } = useRecording(({ route }) => route);
   const maxSpeedMps = useRecording(({ statistics }) => statistics.maxSpeedMps);
   const position = useStore(gps.state, ({ lastPosition }) => lastPosition);
   const { waypoints } = useTripWaypoints(tripId);
@@ -33,6 +33,7 @@ export function RecordingMap({ tripId, isFollowing, ...props }: RecordingMapProp
       mapAssets={services.mapAssets}
       unit={unit}
       route={history}
+      recent={recent}
       tail={tail}
       maxSpeedMps={maxSpeedMps}
       boat={position ?? (routeEnd && { lat: routeEnd.lat, lon: routeEnd.lon, courseDeg: null })}
