@@ -2,7 +2,6 @@ import { randomLcg } from 'd3-random';
 
 import { countStoredBytes, deliverFixes } from '../../../dev/simulator/recordTrackLog';
 import { computeDestination, computeDistanceM } from '../../../src/lib/geo/coordinates';
-import type { RawFix } from '../../../src/lib/model/sensorReadings';
 import { buildFixes, driveBoat, START_POSITION, START_TIME_MS } from '../../support/fixes';
 import { launchRecordingApp, recordFixes, saveAndReadTrip } from '../../support/recording';
 
