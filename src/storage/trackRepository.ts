@@ -61,7 +61,20 @@ function listChunkIndexes(chunks: Collection<ChunkRecord>): number[] {
   return chunks.listIds().map(Number).filter(Number.isInteger).sort(ascending);
 }
 
-/** Passes the track to `consumeBatch` in order, a few thousand points at a time, so that memory stays bounded. */
+/** Returns the points of each chunk in the order of `ids`, or null for one that is unreadable. */
+async function readChunks(chunks: Collection<ChunkRecord>, ids: string[]): Promise<(TrackPoint[] | null)[]> {
+  const { values, unreadableIds } = await chunks.readMany(ids);
+  return ids.map((id) => {
+    if (unreadableIds.includes(id)) return null;
+    const record = values.shift();
+    return record ? decodePoints(record.columns) : [];
+  });
+}
+
+/**
+ * Passes the track to `consumeBatch` in order, a few thousand points at a time, so that memory stays bounded.
+ * An unreadable chunk ends its batch, so the points of one batch have no gap.
+ */
 export async function readTrackInBatches(
   database: Database,
   tripId: string,
@@ -70,14 +83,19 @@ export async function readTrackInBatches(
   const chunks = getChunkCollection(database, tripId);
   const ids = listChunkIndexes(chunks).map(String);
   for (const startIndex of range(0, ids.length, CHUNKS_PER_BATCH)) {
-    const { values, unreadableIds } = await chunks.readMany(
+    let points: TrackPoint[] = [];
+    for (const chunkPoints of await readChunks(
+      chunks,
       ids.slice(startIndex, startIndex + CHUNKS_PER_BATCH),
-    );
-    const pointLists = values.map(({ columns }) => decodePoints(columns)).filter((points) => points !== null);
-    await consumeBatch({
-      points: pointLists.flat(),
-      unreadableChunkCount: unreadableIds.length + values.length - pointLists.length,
-    });
+    )) {
+      if (chunkPoints) {
+        points.push(...chunkPoints);
+      } else {
+        await consumeBatch({ points, unreadableChunkCount: 1 });
+        points = [];
+      }
+    }
+    await consumeBatch({ points, unreadableChunkCount: 0 });
   }
 }
 

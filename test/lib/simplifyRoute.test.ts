@@ -2,6 +2,7 @@ import { max, median, min, pairs } from 'd3-array';
 import fc from 'fast-check';
 
 import { computeDistanceM } from '../../src/lib/geo/coordinates';
+import { downsampleRoute } from '../../src/lib/overview/downsampleRoute';
 import { splitSegments, type RoutePoint } from '../../src/lib/overview/routePoint';
 import { simplifyRoute } from '../../src/lib/overview/simplifyRoute';
 import { applySpeedMedian } from '../../src/lib/overview/speedMedian';
@@ -84,6 +85,40 @@ test('a straight line across 180° spends no points on the crossing', () => {
   const buildLine = (startLon: number) =>
     buildRoute(1000, (index) => ({ lat: 0, lon: ((startLon + index / 1e4 + 180) % 360) - 180 }));
   expect(simplifyRoute(buildLine(179.9567), 50)).toHaveLength(simplifyRoute(buildLine(10), 50).length);
+});
+
+describe('downsampling', () => {
+  const factorArbitrary = fc.constantFrom(1, 2, 4, 8, 64);
+
+  test('returns a subsequence of the input', () => {
+    fc.assert(
+      fc.property(routeArbitrary, factorArbitrary, (points, factor) => {
+        const route = downsampleRoute(points, factor);
+        expect(route).toEqual(points.filter((point) => route.includes(point)));
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  test('keeps both ends of each segment', () => {
+    const listEnds = (route: readonly RoutePoint[]) =>
+      splitSegments(route).map((segment) => [segment[0], segment.at(-1)]);
+    fc.assert(
+      fc.property(routeArbitrary, factorArbitrary, (points, factor) => {
+        expect(listEnds(downsampleRoute(points, factor))).toEqual(listEnds(points));
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  test('keeps a corner taken at constant speed', () => {
+    const points = buildRoute(1000, (index) => ({ lat: index / 1e4, lon: Math.abs(index - 333) / 1e4 }));
+    expect(downsampleRoute(points, 8)).toContain(points[333]);
+  });
+
+  test('by 8 keeps one point in 8', () => {
+    expect(downsampleRoute(buildRoute(4000), 8).length / 4000).toBeCloseTo(1 / 8, 2);
+  });
 });
 
 test('the median filter agrees with the median of d3-array', () => {

@@ -32,6 +32,19 @@ test('a long track is read in batches of 32 chunks', async () => {
   expect(batchLengths).toEqual([3840, 3840, 320]);
 });
 
+test('an unreadable chunk ends its batch', async () => {
+  const { valuesByKey, database } = await storeTrack(480);
+  valuesByKey.set(`trips/${TRIP_ID}/track/1`, 'damaged');
+  const batches: number[][] = [];
+  await readTrackInBatches(database, TRIP_ID, ({ points, unreadableChunkCount }) => {
+    batches.push([points.length, unreadableChunkCount]);
+  });
+  expect(batches).toEqual([
+    [120, 1],
+    [240, 0],
+  ]);
+});
+
 test.each([
   ['is cut off', (text: string) => text.slice(0, 100)],
   ['has a later format version', (text: string) => text.replace('"version":1', '"version":2')],

@@ -1,4 +1,5 @@
 import { launchHeadlessApp, type HeadlessApp } from '../../dev/standIns/headlessApp';
+import { splitSegments } from '../../src/lib/overview/routePoint';
 import { buildRoute, storeTrip } from '../support/routes';
 
 const POINTS = buildRoute(360);
@@ -66,6 +67,17 @@ test('an unreadable chunk is counted and the rest of the track is kept', async (
   valuesByKey.set(`trips/${tripId}/track/0`, 'damaged');
   const { route, unreadableChunkCount } = await overviews.loadOverview(tripId);
   expect([unreadableChunkCount, route[0]?.timestampMs]).toEqual([1, POINTS[120]?.timestampMs]);
+});
+
+test('no line crosses an unreadable chunk', async () => {
+  const { tripId, overviews, valuesByKey } = await launchWithTrip();
+  valuesByKey.set(`trips/${tripId}/track/1`, 'damaged');
+  const { route } = await overviews.loadOverview(tripId);
+  const endTimesMs = splitSegments(route).flatMap((segment) => [
+    segment[0]?.timestampMs,
+    segment.at(-1)?.timestampMs,
+  ]);
+  expect(endTimesMs).toEqual([0, 119, 240, 359].map((index) => POINTS[index]?.timestampMs));
 });
 
 test('a rebuild stores nothing for a trip that is still being recorded', async () => {

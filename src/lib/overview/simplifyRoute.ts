@@ -25,7 +25,10 @@ interface Vertex {
 }
 
 /** Keeps the segment with the peak speed, then those with the most points. */
-function limitSegmentCount(points: readonly RoutePoint[], maxSegmentCount: number): readonly RoutePoint[] {
+export function limitSegmentCount(
+  points: readonly RoutePoint[],
+  maxSegmentCount: number,
+): readonly RoutePoint[] {
   const segments = splitSegments(points);
   if (segments.length <= maxSegmentCount) return points;
   const peakPoint = points[maxIndex(points, (point) => point.speedMps)];

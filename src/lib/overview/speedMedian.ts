@@ -1,11 +1,20 @@
-import { clampValue } from '../math/clamp';
 import type { RoutePoint } from './routePoint';
 
-/** Drops the lowest and the highest of the first four values, and clamps the fifth between the other two. */
+/**
+ * Drops the lowest and the highest of the first four values, and clamps the fifth between the other two.
+ * Without a JIT, comparisons are faster than calls of Math.min and Math.max.
+ */
 function computeMedianOfFive(a: number, b: number, c: number, d: number, e: number): number {
-  const higherMin = Math.max(Math.min(a, b), Math.min(c, d));
-  const lowerMax = Math.min(Math.max(a, b), Math.max(c, d));
-  return clampValue(e, Math.min(higherMin, lowerMax), Math.max(higherMin, lowerMax));
+  const firstMin = a < b ? a : b;
+  const firstMax = a < b ? b : a;
+  const secondMin = c < d ? c : d;
+  const secondMax = c < d ? d : c;
+  const higherMin = firstMin > secondMin ? firstMin : secondMin;
+  const lowerMax = firstMax < secondMax ? firstMax : secondMax;
+  const low = higherMin < lowerMax ? higherMin : lowerMax;
+  const high = higherMin < lowerMax ? lowerMax : higherMin;
+  if (e < low) return low;
+  return e > high ? high : e;
 }
 
 /**
@@ -25,6 +34,8 @@ export function applySpeedMedian(points: readonly RoutePoint[]): RoutePoint[] {
       last,
       point.speedMps,
     );
-    return speedMps === point.speedMps ? point : { ...point, speedMps };
+    if (speedMps === point.speedMps) return point;
+    const { timestampMs, segmentIndex, lat, lon } = point;
+    return { timestampMs, segmentIndex, lat, lon, speedMps };
   });
 }

@@ -1,3 +1,4 @@
+import { downsampleRoute } from './downsampleRoute';
 import type { RoutePoint } from './routePoint';
 import { simplifyRoute } from './simplifyRoute';
 import { findSpeedExtremeIndexes } from './speedExtremes';
@@ -5,8 +6,8 @@ import { applySpeedMedian } from './speedMedian';
 
 /** The map draws a point at most twice, so this keeps a route under 5,000 vertices. */
 const MAX_ROUTE_POINT_COUNT = 2500;
-const MAX_INTERIM_POINT_COUNT = 3500;
-const BLOCK_POINT_COUNT = 7500;
+/** The most that Douglas-Peucker chooses from. It bounds the longest step of a build. */
+const MAX_CANDIDATE_COUNT = 4 * MAX_ROUTE_POINT_COUNT;
 const MAX_THUMBNAIL_POINT_COUNT = 160;
 const CHART_BUCKET_COUNT = 75;
 
@@ -20,28 +21,33 @@ export interface TripOverview {
 interface RouteBuilder {
   /** Takes the next points of the track, at most a few thousand at a time. */
   addPoints(points: readonly RoutePoint[]): void;
+  /** No line joins the points that follow to those before. */
+  startSegment(): void;
   buildRoute(): RoutePoint[];
 }
 
-/** Simplifies as points arrive, so that neither the memory nor the longest step grows with the track. */
+/** Downsamples as points arrive, so that neither the memory nor the longest step grows with the track. */
 export function createRouteBuilder(): RouteBuilder {
-  let simplifiedPoints: RoutePoint[] = [];
-  let newPoints: readonly RoutePoint[] = [];
+  let candidates: readonly RoutePoint[] = [];
+  let downsamplingFactor = 1;
+  let segmentOffset = 0;
 
   return {
     addPoints(points) {
-      newPoints = newPoints.concat(points);
-      if (newPoints.length >= BLOCK_POINT_COUNT) {
-        simplifiedPoints = simplifiedPoints.concat(
-          simplifyRoute(applySpeedMedian(newPoints), MAX_ROUTE_POINT_COUNT),
-        );
-        newPoints = [];
-      } else if (simplifiedPoints.length >= BLOCK_POINT_COUNT) {
-        simplifiedPoints = simplifyRoute(simplifiedPoints, MAX_INTERIM_POINT_COUNT);
+      const shiftedPoints =
+        segmentOffset === 0
+          ? points
+          : points.map((point) => ({ ...point, segmentIndex: point.segmentIndex + segmentOffset }));
+      candidates = candidates.concat(downsampleRoute(applySpeedMedian(shiftedPoints), downsamplingFactor));
+      if (candidates.length > MAX_CANDIDATE_COUNT) {
+        candidates = downsampleRoute(candidates, 2);
+        downsamplingFactor *= 2;
       }
     },
-    buildRoute: () =>
-      simplifyRoute(simplifiedPoints.concat(applySpeedMedian(newPoints)), MAX_ROUTE_POINT_COUNT),
+    startSegment() {
+      segmentOffset++;
+    },
+    buildRoute: () => simplifyRoute(candidates, MAX_ROUTE_POINT_COUNT),
   };
 }
 

@@ -29,7 +29,7 @@ interface OverviewDependencies extends StoreContext {
 export interface OverviewModule {
   hydrate(): Promise<void>;
   /** Stores the overview of a whole track. The trip's record need not exist yet. */
-  writeOverview(tripId: string, points: readonly RoutePoint[], unreadableChunkCount?: number): Promise<void>;
+  writeOverview(tripId: string, points: readonly RoutePoint[]): Promise<void>;
   /** Rebuilds a missing or unreadable overview from the track. Rejects when a read fails. */
   loadOverview(tripId: string): Promise<TripOverview>;
   loadThumbnail(tripId: string): Promise<readonly RoutePoint[]>;
@@ -61,10 +61,13 @@ export function createOverviewModule({ database, trips }: OverviewDependencies):
     if (rebuiltMeanwhile.status === 'found') return rebuiltMeanwhile.value;
 
     const builder = createRouteBuilder();
+    const awaitCheckpoint = createCheckpoint();
     let unreadableChunkCount = 0;
-    await readTrackInBatches(database, tripId, (batch) => {
+    await readTrackInBatches(database, tripId, async (batch) => {
       builder.addPoints(batch.points);
+      if (batch.unreadableChunkCount > 0) builder.startSegment();
       unreadableChunkCount += batch.unreadableChunkCount;
+      await awaitCheckpoint();
     });
     const records = buildRecords(builder.buildRoute(), unreadableChunkCount);
     const { unreadableIds } = await collection.readMany();
@@ -83,7 +86,7 @@ export function createOverviewModule({ database, trips }: OverviewDependencies):
   return {
     // Overviews are read on demand and nothing is cached.
     hydrate: async () => {},
-    async writeOverview(tripId, points, unreadableChunkCount = 0) {
+    async writeOverview(tripId, points) {
       const builder = createRouteBuilder();
       const awaitCheckpoint = createCheckpoint();
       for (const startIndex of range(0, points.length, BATCH_POINT_COUNT)) {
@@ -92,7 +95,7 @@ export function createOverviewModule({ database, trips }: OverviewDependencies):
       }
       const route = builder.buildRoute();
       await awaitCheckpoint();
-      const records = buildRecords(route, unreadableChunkCount);
+      const records = buildRecords(route, 0);
       await getOverviewCollection(database, tripId).writeMany(Object.entries(records));
     },
     async loadOverview(tripId) {

@@ -158,7 +158,8 @@ export function createRecordingModule(dependencies: RecordingDependencies): Reco
 
   async function writeOverview(openTrack: OpenTrack): Promise<void> {
     const { points, unreadableChunkCount } = await openTrack.readContent();
-    await overviews.writeOverview(openTrack.tripId, points, unreadableChunkCount);
+    // A rebuild leaves a gap at each unreadable chunk, which `points` no longer shows.
+    if (unreadableChunkCount === 0) await overviews.writeOverview(openTrack.tripId, points);
   }
 
   async function resumeTrip(): Promise<void> {
