@@ -108,6 +108,22 @@ test('an animation that the app starts reports no gesture', () => {
   expect(onGestureStart).not.toHaveBeenCalled();
 });
 
+test('a double-tap zoom reports a gesture', () => {
+  const { onGestureStart } = renderSurface();
+  emitMapEvent('didFinishLoadingStyle');
+  emitMapEvent('regionDidChange', { center: [151, -34], zoom: 13 });
+  emitMapEvent('regionWillChange', { userInteraction: Platform.OS === 'ios', animated: true });
+  emitMapEvent('regionIsChanging', { center: [151, -34], zoom: 13.1 });
+  expect(onGestureStart).toHaveBeenCalledTimes(1);
+});
+
+test('a zoom towards that of the camera reports no gesture', () => {
+  const { onGestureStart } = renderSurface();
+  emitMapEvent('didFinishLoadingStyle');
+  for (const zoom of [11, 12, 13, 13]) emitMapEvent('regionIsChanging', { center: [151, -34], zoom });
+  expect(onGestureStart).not.toHaveBeenCalled();
+});
+
 test('a native tap on a marker calls onPress', () => {
   const onPress = jest.fn();
   const position = { lat: -33.85, lon: 151.26 };

@@ -17,6 +17,8 @@ import type { MapMarker, MapOverlay, MapSurfaceProps } from '../../../map/mapSur
 
 type RegionEvent = NativeSyntheticEvent<ViewStateChangeEvent>;
 
+const ZOOM_TOLERANCE = 0.01;
+
 const OverlaySource = memo(function OverlaySource({ id, data, layers }: MapOverlay): ReactElement {
   // GeoJSONSource would serialize an object again whenever a layer's paint changes.
   const serializedData = useMemo(() => JSON.stringify(data), [data]);
@@ -63,6 +65,7 @@ export function DeviceMapSurface(props: MapSurfaceProps): ReactElement {
   const [initial] = useState({ baseStyle: props.baseStyle, camera });
   const [isStyleLoaded, setIsStyleLoaded] = useState(false);
   const cameraRef = useRef<CameraRef>(null);
+  const lastZoomRef = useRef<number>(null);
 
   // The native camera ignores a move until it is attached to a loaded map.
   useEffect(() => {
@@ -78,8 +81,17 @@ export function DeviceMapSurface(props: MapSurfaceProps): ReactElement {
       .catch(logError);
   }, [camera, isStyleLoaded]);
 
+  function isCameraZoom(zoom: number | null): boolean {
+    return zoom !== null && Math.abs(zoom - camera.zoom) < ZOOM_TOLERANCE;
+  }
+
   function reportViewport({ nativeEvent: { center, zoom } }: RegionEvent): void {
-    if (isStyleLoaded) onViewportChange({ center: { lon: center[0], lat: center[1] }, zoom });
+    if (!isStyleLoaded) return;
+    // A double tap is an animation on Android. Unlike the app's own, it leads away from the camera's zoom.
+    if (Platform.OS === 'android' && isCameraZoom(lastZoomRef.current) && !isCameraZoom(zoom))
+      onGestureStart();
+    lastZoomRef.current = zoom;
+    onViewportChange({ center: { lon: center[0], lat: center[1] }, zoom });
   }
 
   return (
