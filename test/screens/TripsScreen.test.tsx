@@ -80,6 +80,14 @@ test('a confirmed deletion removes the row', async () => {
   expect(await screen.findByText('No trips yet. Start one from the Dashboard.')).toBeOnTheScreen();
 });
 
+test('a deletion is reported after its row has unmounted', async () => {
+  await openTrips(await launchWithTrips({}));
+  requestRowDeletion();
+  await pressButton('Delete Trip');
+  await screen.findByText('No trips yet. Start one from the Dashboard.');
+  expect(await screen.findByText('Trip deleted.')).toBeOnTheScreen();
+});
+
 test('a cancelled deletion keeps the row', async () => {
   await openTrips(await launchWithTrips({}));
   requestRowDeletion();

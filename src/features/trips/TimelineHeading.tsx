@@ -8,6 +8,7 @@ import type { Trip } from '../../lib/model/trip';
 import { CONTROL_HEIGHT, SPACE } from '../../theme/metrics';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
+import { RetryNotice } from '../../ui/RetryViews';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { LoadingPanel } from '../../ui/StatusPanel';
 import { UnreadableNotice } from './UnreadableNotice';
@@ -34,14 +35,11 @@ export function TimelineHeading({ trip }: { trip: Trip }): ReactElement {
       </View>
       {status === 'loading' && <LoadingPanel />}
       {status === 'failed' && (
-        <Notice
-          tone="poor"
-          icon="alert-circle-outline"
+        <RetryNotice
           title={translate('trips.waypoints.failed')}
           message={translate('trips.loadFailedHint')}
-        >
-          <Button label={translate('common.retry')} size="compact" onPress={retry} />
-        </Notice>
+          onRetry={retry}
+        />
       )}
       {unreadableCount > 0 && <UnreadableNotice subject="waypoints" count={unreadableCount} />}
       {status === 'ready' && waypoints.length === 0 && (

@@ -10,10 +10,10 @@ import type { Waypoint } from '../../lib/model/waypoint';
 import { interpolatePoint, type RoutePoint } from '../../lib/overview/routePoint';
 import type { TripOverview } from '../../lib/overview/tripOverview';
 import { convertSpeedFromMps } from '../../lib/units/speed';
-import { Button } from '../../ui/Button';
 import { ChartCard } from '../../ui/charts/ChartCard';
 import { LineChart } from '../../ui/charts/LineChart';
 import { Notice } from '../../ui/Notice';
+import { RetryNotice } from '../../ui/RetryViews';
 import { LoadingPanel } from '../../ui/StatusPanel';
 import type { AsyncValue } from '../../ui/useAsyncValue';
 import { buildSpeedSeries, createTimeAxis } from './speedChartData';
@@ -109,14 +109,11 @@ export function TripSpeedChart({
   }
   if (overview.status === 'failed') {
     return (
-      <Notice
-        tone="poor"
-        icon="alert-circle-outline"
+      <RetryNotice
         title={translate('trips.routeFailed')}
         message={translate('trips.loadFailedHint')}
-      >
-        <Button label={translate('common.retry')} size="compact" onPress={overview.retry} />
-      </Notice>
+        onRetry={overview.retry}
+      />
     );
   }
   if (overview.value.route.length < 2) {

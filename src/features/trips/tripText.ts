@@ -4,11 +4,16 @@ import type { Trip } from '../../lib/model/trip';
 import type { DateFormatter } from '../../lib/time/dateFormatter';
 import type { SpeedUnit } from '../../lib/units/speed';
 
+/** A line that wraps at a large text size must not part "5:30" from "am". */
+function formatUnbrokenTime(instant: string, utcOffsetMinutes: number, formatDate: DateFormatter): string {
+  return formatDate(instant, utcOffsetMinutes, 'time').replaceAll(' ', '\u00A0');
+}
+
 /** "Sat 9 Jan, 2:05 PM · 7 notes" */
 export function describeTripDate(trip: Trip, noteCount: number, formatDate: DateFormatter): string {
   const dateTime = translate('trips.dateTime', {
     date: formatDate(trip.startedAt, trip.utcOffsetMinutes, 'shortDate'),
-    time: formatDate(trip.startedAt, trip.utcOffsetMinutes, 'time'),
+    time: formatUnbrokenTime(trip.startedAt, trip.utcOffsetMinutes, formatDate),
   });
   return noteCount > 0 ? `${dateTime} · ${translate('common.noteCount', { count: noteCount })}` : dateTime;
 }
@@ -21,11 +26,11 @@ export function describeTripPeriod(
   const startDate = formatDate(startedAt, utcOffsetMinutes, 'fullDate');
   const start = translate('trips.dateTime', {
     date: startDate,
-    time: formatDate(startedAt, utcOffsetMinutes, 'time'),
+    time: formatUnbrokenTime(startedAt, utcOffsetMinutes, formatDate),
   });
   if (endedAt === null) return start;
 
-  const time = formatDate(endedAt, utcOffsetMinutes, 'time');
+  const time = formatUnbrokenTime(endedAt, utcOffsetMinutes, formatDate);
   const isSameDay = formatDate(endedAt, utcOffsetMinutes, 'fullDate') === startDate;
   const end = isSameDay
     ? time

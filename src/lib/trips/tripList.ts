@@ -1,5 +1,6 @@
 import type { Trip } from '../model/trip';
 import { toSearchKey } from '../text/searchKey';
+import { shiftToLocalTime } from '../time/localTime';
 
 /** A month row carries the newest trip of its month. */
 export interface TripListRow {
@@ -21,7 +22,7 @@ const getNameKey = memoizeByTrip(({ name }) => toSearchKey(name));
 
 /** Months since year 0, in the time zone of the trip. */
 const getMonthIndex = memoizeByTrip(({ startedAt, utcOffsetMinutes }) => {
-  const localDate = new Date(Date.parse(startedAt) + utcOffsetMinutes * 60_000);
+  const localDate = shiftToLocalTime(startedAt, utcOffsetMinutes);
   return localDate.getUTCFullYear() * 12 + localDate.getUTCMonth();
 });
 
