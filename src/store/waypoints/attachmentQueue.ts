@@ -34,7 +34,7 @@ export interface AttachmentOutcome extends WaypointRef {
 }
 
 export interface AttachmentActions {
-  /** Makes notes of the attachments, one at a time. An attachment that no longer exists has no outcome. */
+  /** Makes notes of the attachments. An attachment that no longer exists has no outcome. */
   saveAttachments(tripId: string, attachmentIds: readonly string[]): Promise<AttachmentOutcome[]>;
   discardAttachment(tripId: string, attachmentId: string): Promise<void>;
   /** Opens the system share sheet with the captured file of a failed attachment. */
@@ -166,8 +166,14 @@ export function createAttachmentQueue(
 
     async saveAttachments(tripId, attachmentIds) {
       await editContent(tripId, async (content) => setFailure(content, attachmentIds, null));
+      const content = await loadContent(tripId);
       const outcomes = await Promise.all(
-        attachmentIds.map((id) => enqueue(() => saveAttachment(tripId, id))),
+        attachmentIds.map((id) =>
+          // A memo needs no encoding, and its panel stays open until it is saved.
+          findAttachment(content, id)?.kind === 'audio'
+            ? saveAttachment(tripId, id)
+            : enqueue(() => saveAttachment(tripId, id)),
+        ),
       );
       return outcomes.flat();
     },

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { logError } from '../../lib/async/logError';
-import { getTripRecordGroup } from '../../storage/tripRecords';
+import { getTripCollection, getTripRecordGroup } from '../../storage/tripRecords';
 import type { StoreContext } from '../storeContext';
 import type { TripStore } from '../tripStore';
 import { readTripContent, type TripContent } from './tripContent';
@@ -58,9 +58,8 @@ export function createContentStore({
 
   /** Trips are deleted on another queue, which misses what an edit writes after the deletion began. */
   async function removeIfTripDeleted(tripId: string): Promise<void> {
-    const group = getTripRecordGroup(database, tripId);
-    const [tripRecord] = await database.read([group.ownerKey]);
-    if (tripRecord === null) await pendingOperations.deleteGroup(group);
+    if (getTripCollection(database).listIds().includes(tripId)) return;
+    await pendingOperations.deleteGroup(getTripRecordGroup(database, tripId));
   }
 
   // An import can reuse the id of a deleted trip.

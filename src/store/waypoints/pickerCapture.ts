@@ -1,37 +1,21 @@
 import { sort } from 'd3-array';
-import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { logError } from '../../lib/async/logError';
-import { idSchema } from '../../lib/model/fields';
 import type { WaypointPosition } from '../../lib/waypoints/waypointEntry';
 import type { PickedKind, PickedMedia } from '../../services/mediaPicker';
-import { createCollection } from '../../storage/collection';
 import type { PlaybackModule } from '../playback/createPlaybackModule';
 import type { StoreContext } from '../storeContext';
 import type { TripStore } from '../tripStore';
 import type { AccessStore } from './accessStore';
 import type { AttachmentOutcome, AttachmentQueue } from './attachmentQueue';
+import { getCaptureRequestCollection, type CaptureRequest } from './captureRequests';
 import { filterByWaypoint } from './contentQueries';
 import type { ContentStore } from './contentStore';
 import { checkFreeSpace } from './freeSpace';
 import { getAttachmentCollection, insertRecord } from './tripContent';
 import type { WaypointEditor, WaypointRef } from './waypointEditor';
 import { WaypointError } from './waypointError';
-
-/** Stored while a picker is open, because Android may kill the app behind it. */
-const pickerRequestSchema = z.object({
-  /** Also the id of the first attachment, whose existence shows that the result has been taken. */
-  id: idSchema,
-  tripId: idSchema,
-  waypointId: idSchema,
-  source: z.enum(['camera', 'library']),
-  /** The waypoint exists for this photo only, and goes if there is none. */
-  isWaypointProvisional: z.boolean(),
-  openedAtMs: z.number(),
-});
-
-type PickerRequest = z.infer<typeof pickerRequestSchema>;
 
 /** The camera for one kind of media, or the library for any. */
 export type PickerChoice = PickedKind | 'library';
@@ -61,7 +45,7 @@ export interface PickerCapture {
     choice: PickerChoice,
     newWaypointPosition?: WaypointPosition,
   ): Promise<AttachmentOutcome[]>;
-  /** Completes the pickers and attachments that a kill interrupted. Call it when the interface mounts. */
+  /** Completes or reports the captures that a kill interrupted. Call it when the interface mounts. */
   recoverCaptures(): Promise<AttachmentOutcome[]>;
 }
 
@@ -69,7 +53,7 @@ export function createPickerCapture(dependencies: PickerDependencies): PickerCap
   const { services, database, trips, playback, contentStore, access, waypointEditor, attachmentQueue } =
     dependencies;
   const { mediaPicker, system, files } = services;
-  const requests = createCollection(database, 'pickerRequests', pickerRequestSchema);
+  const requests = getCaptureRequestCollection(database);
   const pickerState = createStore<PickerState>(() => ({ openChoice: null }));
 
   /** Includes attachments and drafts. Null when the waypoint does not exist. */
@@ -83,7 +67,7 @@ export function createPickerCapture(dependencies: PickerDependencies): PickerCap
   }
 
   /** Never rejects: a request that cannot be closed stays for the next launch. */
-  async function closeRequest(request: PickerRequest): Promise<void> {
+  async function closeRequest(request: CaptureRequest): Promise<void> {
     try {
       const isWaypointUnused = request.isWaypointProvisional && (await listNoteIds(request))?.length === 0;
       if (isWaypointUnused) await waypointEditor.deleteWaypoint(request);
@@ -94,7 +78,7 @@ export function createPickerCapture(dependencies: PickerDependencies): PickerCap
   }
 
   /** Returns the ids of the new attachments. */
-  async function addPickedMedia(request: PickerRequest, pickedMedia: PickedMedia[]): Promise<string[]> {
+  async function addPickedMedia(request: CaptureRequest, pickedMedia: PickedMedia[]): Promise<string[]> {
     if (pickedMedia.length === 0) return [];
     const capturedFiles = pickedMedia.map((media, index) => ({
       ...media,
@@ -118,7 +102,7 @@ export function createPickerCapture(dependencies: PickerDependencies): PickerCap
     playback.pauseAll();
 
     const isWaypointProvisional = newWaypointPosition !== undefined;
-    const request: PickerRequest = {
+    const request: CaptureRequest = {
       ...ref,
       id: system.createId(),
       source,
@@ -138,15 +122,19 @@ export function createPickerCapture(dependencies: PickerDependencies): PickerCap
     }
   }
 
-  async function recoverRequest(request: PickerRequest): Promise<AttachmentOutcome[]> {
+  async function takePendingMedia({ source }: CaptureRequest): Promise<PickedMedia[]> {
+    // An m4a file is unplayable until the recorder has stopped.
+    if (source === 'microphone') return [];
+    return mediaPicker.takePendingResult().catch((error: unknown) => {
+      logError(error);
+      return [];
+    });
+  }
+
+  async function recoverRequest(request: CaptureRequest): Promise<AttachmentOutcome[]> {
     const noteIds = await listNoteIds(request);
     const isResultOutstanding = noteIds !== null && !noteIds.includes(request.id);
-    const pickedMedia = isResultOutstanding
-      ? await mediaPicker.takePendingResult().catch((error: unknown) => {
-          logError(error);
-          return [];
-        })
-      : [];
+    const pickedMedia = isResultOutstanding ? await takePendingMedia(request) : [];
     await addPickedMedia(request, pickedMedia);
     await closeRequest(request);
     const { tripId, waypointId } = request;

@@ -13,6 +13,7 @@ import type { PlaybackModule } from '../playback/createPlaybackModule';
 import type { StoreContext } from '../storeContext';
 import type { AccessStore } from './accessStore';
 import type { AttachmentOutcome, AttachmentQueue, CapturedFile } from './attachmentQueue';
+import { getCaptureRequestCollection } from './captureRequests';
 import type { ContentStore } from './contentStore';
 import { checkFreeSpace } from './freeSpace';
 import type { WaypointRef } from './waypointEditor';
@@ -61,8 +62,9 @@ export interface VoiceCapture {
 }
 
 export function createVoiceCapture(dependencies: VoiceDependencies): VoiceCapture {
-  const { services, playback, contentStore, access, attachmentQueue } = dependencies;
+  const { services, database, playback, contentStore, access, attachmentQueue } = dependencies;
   const { clock, lifecycle, files, system, voiceRecorder } = services;
+  const requests = getCaptureRequestCollection(database);
   const voiceState = createStore<VoiceState>(() => IDLE_STATE);
   const isStopping = (): boolean => voiceState.getState().status === 'stopping';
 
@@ -104,7 +106,7 @@ export function createVoiceCapture(dependencies: VoiceDependencies): VoiceCaptur
     throw new WaypointError('microphoneFailed', 'the voice recorder rejected', { cause });
   }
 
-  async function recordFile(): Promise<CapturedFile | null> {
+  async function recordFile(id: string): Promise<CapturedFile | null> {
     playback.pauseAll();
     const recording = await voiceRecorder.startRecording(RECORDER_LIMIT_S).catch(throwMicrophoneFailure);
     const { durationS, levels } = await measureUntilStopped(recording);
@@ -113,7 +115,7 @@ export function createVoiceCapture(dependencies: VoiceDependencies): VoiceCaptur
       return null;
     }
     return {
-      id: system.createId(),
+      id,
       kind: 'audio',
       source: 'microphone',
       cachePath: await recording.stop().catch(throwMicrophoneFailure),
@@ -131,14 +133,26 @@ export function createVoiceCapture(dependencies: VoiceDependencies): VoiceCaptur
     // Subscribed after the permission prompt, which Android reports as backgrounding.
     const unsubscribe = lifecycle.subscribe((visibility) => visibility === 'background' && stopVoiceMemo());
     const releaseScreen = system.keepScreenAwake('voiceMemo');
+    const id = system.createId();
+    // The request only reports a kill, so the recording neither waits for this write nor depends on it.
+    const requestWrite = requests
+      .write(id, {
+        ...ref,
+        id,
+        source: 'microphone',
+        isWaypointProvisional: false,
+        openedAtMs: clock.getTimeMs(),
+      })
+      .catch(logError);
     try {
-      const file = await recordFile();
+      const file = await recordFile(id);
       if (!file) return [];
       await attachmentQueue.addAttachments(ref, [file]);
-      return [file.id];
+      return [id];
     } finally {
       unsubscribe();
       releaseScreen();
+      await requestWrite.then(() => requests.remove(id)).catch(logError);
     }
   }
 

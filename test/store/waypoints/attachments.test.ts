@@ -214,3 +214,11 @@ describe('the video limit', () => {
     ]);
   });
 });
+
+test('attaching a photo reads no record', async () => {
+  const app = await launchWithWaypoint();
+  await listNotes(app);
+  const getValues = jest.spyOn(app.services.keyValueStore, 'getValues');
+  await pickMedia(app, 'photo', [{ kind: 'photo' }]);
+  expect(getValues.mock.calls).toEqual([]);
+});

@@ -2,9 +2,11 @@ import { launchHeadlessApp } from '../../../dev/standIns/headlessApp';
 import { driveBoat, settlePromises } from '../../support/fixes';
 import {
   addTripWithWaypoint,
+  advanceInSteps,
   launchWithWaypoint,
   listNotes,
   pickMedia,
+  recordVoiceMemo,
   relaunch,
   silenceErrorLog,
   type WaypointApp,
@@ -47,7 +49,7 @@ test('the result that Android held goes to the waypoint that opened the camera',
 test('a result is not attached twice when its request could not be removed', async () => {
   const firstApp = await killBehindCamera('android');
   firstApp.services.mediaPicker.setPendingResult([{ kind: 'photo' }]);
-  firstApp.services.faults.setPlan((_index, key) => (key.startsWith('pickerRequests') ? 'reject' : null));
+  firstApp.services.faults.setPlan((_index, key) => (key.startsWith('captureRequests') ? 'reject' : null));
   await firstApp.runtime.waypoints.recoverCaptures();
   const app = await relaunch(firstApp);
   app.services.mediaPicker.setPendingResult([{ kind: 'photo' }]);
@@ -98,6 +100,32 @@ test('a file that the system purged from the cache is reported once', async () =
   firstApp.services.disk.partsByPath.clear();
   const app = await relaunch(firstApp);
   expect(await app.runtime.waypoints.recoverCaptures()).toMatchObject([{ failure: 'lost' }]);
+  expect(await (await relaunch(app)).runtime.waypoints.recoverCaptures()).toEqual([]);
+});
+
+async function killWhileRecording() {
+  const app = await launchWithWaypoint({}, 'android');
+  void app.runtime.waypoints.recordVoiceMemo(app.ref);
+  await advanceInSteps(app, 2000);
+  return relaunch(app);
+}
+
+test('a memo that a kill interrupted is reported once', async () => {
+  const app = await killWhileRecording();
+  expect(await app.runtime.waypoints.recoverCaptures()).toEqual([{ ...app.ref, failure: 'lost' }]);
+  expect(await (await relaunch(app)).runtime.waypoints.recoverCaptures()).toEqual([]);
+});
+
+test('an interrupted memo does not take a pending picker result', async () => {
+  const app = await killWhileRecording();
+  app.services.mediaPicker.setPendingResult([{ kind: 'photo' }]);
+  await app.runtime.waypoints.recoverCaptures();
+  expect(await listNotes(app)).toEqual([]);
+});
+
+test.each([100, 2000])('a memo that was stopped after %d ms is not reported', async (durationMs) => {
+  const app = await launchWithWaypoint();
+  await recordVoiceMemo(app, durationMs);
   expect(await (await relaunch(app)).runtime.waypoints.recoverCaptures()).toEqual([]);
 });
 

@@ -3,6 +3,7 @@ import {
   launchWithWaypoint,
   listFiles,
   listNotes,
+  pickMedia,
   recordVoiceMemo,
   silenceErrorLog,
 } from '../../support/waypointApp';
@@ -100,6 +101,13 @@ test('recording pauses whatever is playing', async () => {
   await advanceInSteps(app, 300);
   await recordVoiceMemo(app, 100);
   expect(player.state.getState().status).toBe('paused');
+});
+
+test('a memo is saved while photos are still being encoded', async () => {
+  const app = await launchWithWaypoint();
+  jest.spyOn(app.services.mediaEncoder, 'encodePhoto').mockReturnValue(new Promise(() => {}));
+  void pickMedia(app, 'library', [{ kind: 'photo' }]);
+  expect(await recordVoiceMemo(app, 1000)).toEqual([{ ...app.ref, failure: null }]);
 });
 
 test('a denied microphone is reported', async () => {
