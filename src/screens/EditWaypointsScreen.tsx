@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { AddWaypointButton } from '../features/waypoints/AddWaypointButton';
-import { useWaypointSheet } from '../features/waypoints/useWaypointSheet';
 import { WaypointList } from '../features/waypoints/WaypointList';
+import { useRuntime } from '../hooks/useRuntime';
 import { useTrip } from '../hooks/useTrip';
 import { translate } from '../i18n/translate';
 import type { RouteProps } from '../navigation/routes';
@@ -12,7 +12,7 @@ import { useIsLandscape } from '../ui/useIsLandscape';
 
 export function EditWaypointsScreen({ navigation, route }: RouteProps<'EditWaypoints'>): ReactElement {
   const trip = useTrip(route.params.tripId);
-  const { openSheet, sheet } = useWaypointSheet();
+  const { openSheet } = useRuntime().waypoints;
   const isLandscape = useIsLandscape();
   const layoutProps = { title: translate('capture.edit.title'), onBack: navigation.goBack };
 
@@ -43,7 +43,6 @@ export function EditWaypointsScreen({ navigation, route }: RouteProps<'EditWaypo
       footer={!isLandscape && addButton}
     >
       <WaypointList trip={trip} onOpen={openSheet} />
-      {sheet}
     </ScreenLayout>
   );
 }

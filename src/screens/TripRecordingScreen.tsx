@@ -38,7 +38,6 @@ function OpenTripView({ tripId, onMinimise }: { tripId: string; onMinimise: () =
         onAddWaypoint={capture.addWaypoint}
         onStop={stopPrompt.stopTrip}
       />
-      {capture.sheet}
       <StopSheet tripId={tripId} prompt={stopPrompt} />
     </View>
   );

@@ -16,6 +16,7 @@ import {
   waitForSheetAtRest,
   writeDraft,
 } from '../support/previewCapture';
+import { reloadWaypoints } from '../support/previewPlayback';
 import { startTripInPreview } from '../support/previewRecording';
 import { defineScreenState } from '../support/screenshots';
 
@@ -198,6 +199,15 @@ defineScreenState('edit-waypoints-add', {
 defineScreenState('edit-waypoints-empty', {
   launch: getEditLaunch(SAMPLE_TRIP_IDS.slalom),
   reachState: (page) => page.getByText('No waypoints yet').waitFor(),
+});
+
+defineScreenState('edit-waypoints-read-failed', {
+  launch: getEditLaunch(SAMPLE_TRIP_IDS.harbour),
+  async reachState(page) {
+    await page.getByText('Swim stop').waitFor();
+    await reloadWaypoints(page, 'rejected');
+    await page.getByText('The waypoints could not be read').waitFor();
+  },
 });
 
 defineScreenState('edit-waypoints-received', {

@@ -7,6 +7,7 @@ import {
   getViewerLaunch,
   HARBOUR_NOTE_INDEXES,
   pauseMovieAt,
+  reloadWaypoints,
   removeSampleFiles,
   waitUntilVideoPlays,
 } from '../support/previewPlayback';
@@ -140,6 +141,31 @@ defineScreenState('viewer-missing-file', {
     await pressButton(page, 'Next note');
     await expect(page.getByText('This video can’t be played')).toBeVisible();
   },
+});
+
+for (const [name, launch] of Object.entries({ movie: getMovieLaunch(), viewer: getViewerLaunch(photo) })) {
+  defineScreenState(`${name}-loading`, {
+    launch,
+    async reachState(page) {
+      await waitForCaption(page);
+      await reloadWaypoints(page, 'pending');
+      await page.getByTestId('waypointCaption').waitFor({ state: 'detached' });
+    },
+  });
+
+  defineScreenState(`${name}-read-failed`, {
+    launch,
+    async reachState(page) {
+      await waitForCaption(page);
+      await reloadWaypoints(page, 'rejected');
+      await page.getByText('The notes could not be opened').waitFor();
+    },
+  });
+}
+
+defineScreenState('viewer-note-removed', {
+  launch: getViewerLaunch(last + 1),
+  reachState: (page) => page.getByText('This note is no longer in the trip').waitFor(),
 });
 
 defineScreenState('timeline-missing-file', {

@@ -39,6 +39,19 @@ export async function removeSampleFiles(page: Page, noteIndex: number) {
   }, noteId);
 }
 
+/** Empties the waypoint cache, so that the screen reads again, and makes that read hang or reject. */
+export async function reloadWaypoints(page: Page, result: 'pending' | 'rejected') {
+  await page.evaluate(async (readResult) => {
+    const { services, runtime } = window.wakereel!;
+    const { getValues } = services.keyValueStore;
+    services.keyValueStore.getValues = (keys) => {
+      if (!keys.some((key) => key.includes('/waypoints/'))) return getValues(keys);
+      return readResult === 'pending' ? new Promise(() => {}) : Promise.reject(new Error('read failed'));
+    };
+    await runtime.waypoints.hydrate();
+  }, result);
+}
+
 export function getVideoPositionS(page: Page) {
   return page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime);
 }

@@ -6,8 +6,8 @@ import { useTripWaypoints } from '../../hooks/useTripWaypoints';
 import { translate } from '../../i18n/translate';
 import type { Trip } from '../../lib/model/trip';
 import type { WaypointEntry } from '../../lib/waypoints/waypointEntry';
-import { Button } from '../../ui/Button';
-import { LoadingPanel, StatusPanel } from '../../ui/StatusPanel';
+import { RetryPanel } from '../../ui/RetryViews';
+import { LoadingPanel } from '../../ui/StatusPanel';
 import { MediaEdge } from './MediaEdge';
 import { MediaScreen } from './MediaScreen';
 import { MediaTitleBar } from './MediaTitleBar';
@@ -46,14 +46,11 @@ export function TripMediaLoader({
         {(!trip || status === 'ready') && emptyPanel}
         {trip && status === 'loading' && <LoadingPanel />}
         {trip && status === 'failed' && (
-          <StatusPanel
-            illustration="alert-circle-outline"
-            tone="poor"
+          <RetryPanel
             title={translate('playback.loadFailed.title')}
             message={translate('playback.loadFailed.message')}
-          >
-            <Button label={translate('common.retry')} variant="primary" onPress={retry} />
-          </StatusPanel>
+            onRetry={retry}
+          />
         )}
       </ScrollView>
       <MediaEdge edge="bottom" />

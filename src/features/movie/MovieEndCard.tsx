@@ -14,6 +14,7 @@ import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Figure } from '../../ui/Figure';
 import { useIsLandscape } from '../../ui/useIsLandscape';
+import { bindUnits } from '../media/bindUnits';
 import { CardBackdrop } from '../media/CardBackdrop';
 import { MEDIA_THEME } from '../media/mediaTheme';
 import type { TripMedia } from '../media/TripMediaLoader';
@@ -101,7 +102,7 @@ export function MovieEndCard({
                 {trip.name}
               </AppText>
               <AppText variant="caption" color="mutedText">
-                {summary}
+                {bindUnits(summary)}
               </AppText>
             </View>
             <EndFigures trip={trip} />

@@ -106,6 +106,5 @@ export function MovieStage({ session, clearance }: MovieStageProps): ReactElemen
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, pointerEvents: 'none', backgroundColor: MEDIA_BACKGROUND },
-
   backdrop: { position: 'absolute', inset: 0, opacity: 0.45, transform: [{ scale: 1.2 }] },
 });

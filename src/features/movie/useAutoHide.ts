@@ -23,7 +23,7 @@ function useIsScreenReaderEnabled(): boolean {
   return isEnabled;
 }
 
-/** Hides controls after a spell without a touch, while `isAllowed`. Never for a screen reader. */
+/** Hides controls after `HIDE_DELAY_MS` without a touch, while `isAllowed`. Never for a screen reader. */
 export function useAutoHide(isAllowed: boolean): AutoHide {
   const { clock } = useRuntime().services;
   const isScreenReaderEnabled = useIsScreenReaderEnabled();

@@ -74,6 +74,6 @@ export function AddWaypointSheet({ trip, waypoints, onClosed }: AddWaypointSheet
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', gap: SPACE.md },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   button: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { useRuntime } from '../../hooks/useRuntime';
@@ -11,7 +11,7 @@ import type { WaypointEntry } from '../../lib/waypoints/waypointEntry';
 import { IconButton } from '../../ui/IconButton';
 import { describeNote } from '../media/describeNote';
 import { MoveButtons } from './MoveButtons';
-import { DeletedNoteRow, NoteRow } from './NoteRow';
+import { DeletedNoteRow, DraftRow, NoteRow } from './NoteRow';
 import { useUnsavedContent } from './useUnsavedContent';
 import { useWaypointFailure } from './useWaypointFailure';
 
@@ -52,31 +52,34 @@ export function NoteList({
     const openNote = (): void =>
       text === null ? onViewNote(id) : onEditText(draft ?? { id, waypointId, text });
     return (
-      <NoteRow
-        key={id}
-        trip={trip}
-        note={note}
-        hasDraft={draft !== undefined}
-        isNarrow={isReordering}
-        onOpen={openNote}
-      >
-        {isReordering ? (
-          <MoveButtons
-            name={name}
-            position={position}
-            total={notes.length}
-            onMove={(direction) => moveNote(ref, id, direction)}
-          />
-        ) : (
-          <IconButton
-            label={translate('capture.note.delete', { name })}
-            icon="trash-can-outline"
-            variant="plain"
-            color="mutedText"
-            onPress={() => deleteAndAnnounce(note)}
-          />
-        )}
-      </NoteRow>
+      <Fragment key={id}>
+        {' '}
+        <NoteRow
+          trip={trip}
+          note={note}
+          hasDraft={draft !== undefined}
+          isNarrow={isReordering}
+          onOpen={openNote}
+        >
+          {isReordering ? (
+            <MoveButtons
+              name={name}
+              position={position}
+              total={notes.length}
+              onMove={(direction) => moveNote(ref, id, direction)}
+            />
+          ) : (
+            <IconButton
+              label={translate('capture.note.delete', { name })}
+              icon="trash-can-outline"
+              variant="plain"
+              color="mutedText"
+              onPress={() => deleteAndAnnounce(note)}
+            />
+          )}
+        </NoteRow>
+        {draft && !isReordering && <DraftRow tripId={trip.id} draft={draft} onOpen={openNote} />}
+      </Fragment>
     );
   }
 

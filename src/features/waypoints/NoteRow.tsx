@@ -12,6 +12,7 @@ import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { PressableSurface } from '../../ui/PressableSurface';
 import { useConfirm } from '../../ui/SheetHost';
+import { bindUnits } from '../media/bindUnits';
 import { describeNote, formatMediaDuration } from '../media/describeNote';
 import { NoteThumbnail } from '../media/NoteThumbnail';
 import { VoiceMemoPlayer } from '../media/VoiceMemoPlayer';
@@ -46,7 +47,7 @@ export function NoteRow({ trip, note, hasDraft, isNarrow, onOpen, children }: No
   function formatCaption(): string {
     if (isText) return translate(hasDraft ? 'capture.note.unsavedChanges' : 'capture.note.editableText');
     const detail = note.durationS === null ? formatCreationTime() : formatMediaDuration(note.durationS);
-    return `${detail} · ${formatFileSize(note.sizeBytes)}`;
+    return bindUnits(`${detail} · ${formatFileSize(note.sizeBytes)}`);
   }
 
   return (

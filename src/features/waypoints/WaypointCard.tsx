@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../../hooks/useRuntime';
@@ -7,13 +7,14 @@ import { translate } from '../../i18n/translate';
 import type { Trip } from '../../lib/model/trip';
 import type { WaypointEntry } from '../../lib/waypoints/waypointEntry';
 import type { WaypointRef } from '../../store/waypoints/waypointEditor';
-import { CONTROL_HEIGHT, RADIUS, SPACE } from '../../theme/metrics';
-import { createThemedStyles } from '../../theme/theme';
+import { CONTROL_HEIGHT, SPACE } from '../../theme/metrics';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
+import { NumberDisc } from '../../ui/NumberDisc';
 import { PressableSurface } from '../../ui/PressableSurface';
+import { bindUnits } from '../media/bindUnits';
 import { NoteThumbnail } from '../media/NoteThumbnail';
 import { useWaypointDetails } from '../media/useWaypointDetails';
 import { MoveButtons } from './MoveButtons';
@@ -21,7 +22,6 @@ import { getWaypointTitle } from './waypointText';
 
 const THUMBNAIL_SIZE = CONTROL_HEIGHT.touchTarget;
 const MAX_THUMBNAIL_COUNT = 6;
-const MARKER_SIZE = 32;
 
 interface WaypointCardProps {
   trip: Trip;
@@ -33,7 +33,6 @@ interface WaypointCardProps {
 
 export const WaypointCard = memo(function WaypointCard(props: WaypointCardProps): ReactElement {
   const { trip, waypoint, waypointCount, onOpen, onDelete } = props;
-  const styles = useStyles();
   const { state, moveWaypoint } = useRuntime().waypoints;
   const { id, number, notes } = waypoint;
   const ref = { tripId: trip.id, waypointId: id };
@@ -53,15 +52,11 @@ export const WaypointCard = memo(function WaypointCard(props: WaypointCardProps)
         onPress={() => onOpen(ref)}
         style={styles.header}
       >
-        <View style={styles.marker}>
-          <AppText variant="bodyStrong" color="onFill" maxFontSizeMultiplier={1.1}>
-            {number}
-          </AppText>
-        </View>
+        <NumberDisc number={number} variant="waypoint" />
         <View style={styles.titles}>
           <AppText variant="section">{name}</AppText>
           <AppText variant="caption" color="mutedText">
-            {caption}
+            {bindUnits(caption)}
           </AppText>
           {hasFailure && (
             <AppText variant="captionStrong" color="poor">
@@ -101,18 +96,9 @@ export const WaypointCard = memo(function WaypointCard(props: WaypointCardProps)
   );
 });
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   card: { padding: SPACE.md, gap: SPACE.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  marker: {
-    minWidth: MARKER_SIZE,
-    height: MARKER_SIZE,
-    paddingHorizontal: SPACE.xs,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.waypoint,
-  },
   titles: { flex: 1 },
   editIcon: { paddingRight: SPACE.md },
   footer: { flexDirection: 'row', gap: SPACE.xs },
@@ -127,4 +113,4 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
   },
   emptyText: { lineHeight: THUMBNAIL_SIZE },
-}));
+});

@@ -28,7 +28,7 @@ import { useVoiceMemoControl } from './useVoiceMemoControl';
 import { useWaypointFailure } from './useWaypointFailure';
 import { VoiceMemoPanel } from './VoiceMemoPanel';
 
-/** In a shorter window the voice memo panel needs the title field's space. */
+/** In dp at the default font size. In a shorter window the voice memo panel needs the title field's space. */
 const MIN_FULL_PANEL_WINDOW_HEIGHT = 760;
 
 export interface WaypointFormProps {
@@ -54,7 +54,8 @@ export function WaypointForm(props: WaypointFormProps): ReactElement {
   const [editedDraft, setEditedDraft] = useState<TextDraft | null>(null);
   const [isReordering, setIsReordering] = useState(false);
   const isLandscape = useIsLandscape();
-  const isCompact = useWindowDimensions().height < MIN_FULL_PANEL_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_FULL_PANEL_WINDOW_HEIGHT;
 
   const { notes } = waypoint;
   const newDraft = drafts.find((draft) => ![...notes, ...deletedNotes].some(({ id }) => id === draft.id));

@@ -7,8 +7,8 @@ import type { Trip } from '../../lib/model/trip';
 import type { WaypointRef } from '../../store/waypoints/waypointEditor';
 import { SPACE } from '../../theme/metrics';
 import { AppText } from '../../ui/AppText';
-import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
+import { RetryPanel } from '../../ui/RetryViews';
 import { LoadingPanel, StatusPanel } from '../../ui/StatusPanel';
 import { useDeleteWaypoint } from './useDeleteWaypoint';
 import { WaypointCard } from './WaypointCard';
@@ -29,14 +29,11 @@ export function WaypointList({ trip, onOpen }: WaypointListProps): ReactElement 
         return <LoadingPanel />;
       case 'failed':
         return (
-          <StatusPanel
-            illustration="alert-circle-outline"
-            tone="poor"
+          <RetryPanel
             title={translate('capture.edit.loadFailedTitle')}
             message={translate('capture.edit.loadFailedMessage')}
-          >
-            <Button label={translate('common.retry')} variant="primary" onPress={retry} />
-          </StatusPanel>
+            onRetry={retry}
+          />
         );
       case 'ready':
         return (

@@ -1,16 +1,17 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { useRuntime } from '../../hooks/useRuntime';
 import { translate } from '../../i18n/translate';
 import type { AttachmentOutcome } from '../../store/waypoints/attachmentQueue';
 import { useToast } from '../../ui/ToastHost';
 import { useFailureToast } from '../../ui/useFailureToast';
-import { useWaypointSheet } from './useWaypointSheet';
+import { useWaypointToast } from './useWaypointToast';
+import { WaypointSheetHost } from './WaypointSheetHost';
 
-/** Completes the notes that a kill interrupted, and reports the worst outcome. */
-export function WaypointNotices(): ReactNode {
+/** What shows over any screen: the Waypoint Sheet, and the worst outcome of recovering from a kill. */
+export function WaypointNotices(): ReactElement {
   const { recoverCaptures } = useRuntime().waypoints;
-  const { showWaypointToast, sheet } = useWaypointSheet();
+  const showWaypointToast = useWaypointToast();
   const showToast = useToast();
   const showFailure = useFailureToast('capture.outcome.recoveryFailed');
 
@@ -30,5 +31,5 @@ export function WaypointNotices(): ReactNode {
     recoverCaptures().then(reportOutcomes, showFailure);
   }, [recoverCaptures, showToast, showWaypointToast, showFailure]);
 
-  return sheet;
+  return <WaypointSheetHost />;
 }

@@ -7,6 +7,8 @@ import { describeDistance, joinMeasurement } from '../../i18n/measurements';
 import { translate } from '../../i18n/translate';
 import type { WaypointRef } from '../../store/waypoints/waypointEditor';
 import { Sheet } from '../../ui/Sheet';
+import { useToast } from '../../ui/ToastHost';
+import { bindUnits } from '../media/bindUnits';
 import { useWaypointDetails } from '../media/useWaypointDetails';
 import { WaypointForm, type WaypointFormProps } from './WaypointForm';
 
@@ -25,7 +27,7 @@ function LoadedSheet({ isOpen, onClosed, ...formProps }: LoadedSheetProps): Reac
       onClose={onClose}
       onClosed={onClosed}
       title={translate('common.waypointNumber', { number: waypoint.number })}
-      subtitle={translate('capture.sheet.subtitle', { details, distance })}
+      subtitle={bindUnits(translate('capture.sheet.subtitle', { details, distance }))}
       testID="waypoint.sheet"
     >
       <WaypointForm {...formProps} />
@@ -41,11 +43,15 @@ export function WaypointSheet({ tripId, waypointId, ...props }: WaypointSheetPro
   const waypoint = waypoints.find(({ id }) => id === waypointId);
   const isUnavailable = !trip || (status !== 'loading' && !waypoint);
   const { isOpen, onClose } = props;
+  const showToast = useToast();
 
   // A toast can ask for a waypoint that has been deleted since.
   useEffect(() => {
-    if (isOpen && isUnavailable) onClose();
-  }, [isOpen, isUnavailable, onClose]);
+    if (!isOpen || !isUnavailable) return;
+    onClose();
+    const messageKey = status === 'failed' ? 'capture.edit.loadFailedTitle' : 'capture.error.deleted';
+    showToast({ kind: 'info', message: translate(messageKey) });
+  }, [isOpen, isUnavailable, status, onClose, showToast]);
 
   return trip && waypoint ? <LoadedSheet trip={trip} waypoint={waypoint} {...props} /> : null;
 }

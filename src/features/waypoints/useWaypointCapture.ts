@@ -1,35 +1,34 @@
-import { useCallback, useRef, type ReactNode } from 'react';
+import { useCallback, useRef } from 'react';
 
 import { useRuntime } from '../../hooks/useRuntime';
 import { translate } from '../../i18n/translate';
 import { useWaypointFailure } from './useWaypointFailure';
-import { useWaypointSheet } from './useWaypointSheet';
+import { useWaypointToast } from './useWaypointToast';
 
 /** Each function shows its own errors. */
 interface WaypointCapture {
   addWaypoint: () => void;
   takePhoto: () => void;
   openWaypoint: (waypointId: string) => void;
-  /** The screen renders it. */
-  sheet: ReactNode;
 }
 
 /** The waypoint actions of the trip that is being recorded. */
 export function useWaypointCapture(tripId: string): WaypointCapture {
   const { waypoints } = useRuntime();
-  const { openSheet, isSheetOpen, showWaypointToast, sheet } = useWaypointSheet();
+  const { openSheet } = waypoints;
+  const showWaypointToast = useWaypointToast();
   const showFailure = useWaypointFailure();
   const isAddingRef = useRef(false);
 
   const addWaypoint = useCallback(() => {
     // A double tap arrives before the sheet covers the button.
-    if (isAddingRef.current || isSheetOpen()) return;
+    if (isAddingRef.current || waypoints.sheetState.getState().isOpen) return;
     isAddingRef.current = true;
     void waypoints
       .addWaypoint(tripId)
       .then(openSheet, showFailure)
       .finally(() => (isAddingRef.current = false));
-  }, [waypoints, tripId, isSheetOpen, openSheet, showFailure]);
+  }, [waypoints, tripId, openSheet, showFailure]);
 
   const takePhoto = useCallback(() => {
     waypoints.addPhotoWaypoint(tripId).then(([outcome]) => {
@@ -43,5 +42,5 @@ export function useWaypointCapture(tripId: string): WaypointCapture {
     [openSheet, tripId],
   );
 
-  return { addWaypoint, takePhoto, openWaypoint, sheet };
+  return { addWaypoint, takePhoto, openWaypoint };
 }

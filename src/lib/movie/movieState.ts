@@ -86,9 +86,9 @@ function startNextItem(items: Items, state: MovieState, alreadySkippedCount = 0)
 function startPreviousItem(items: Items, state: MovieState, timeMs: number): MovieState {
   const item = items[state.itemIndex];
   const previousIndex = findPlayableIndex(state, state.itemIndex, -1);
-  const isWellUnderWay =
+  const shouldRestart =
     item !== undefined && isTimedNote(item.note) && getElapsedMs(items, state, timeMs) > RESTART_THRESHOLD_MS;
-  return startItem(state, isWellUnderWay || previousIndex < 0 ? state.itemIndex : previousIndex);
+  return startItem(state, shouldRestart || previousIndex < 0 ? state.itemIndex : previousIndex);
 }
 
 function markItemBroken(items: Items, state: MovieState, itemIndex: number): MovieState {
@@ -109,7 +109,7 @@ function applyEvent(items: Items, state: MovieState, event: MovieEvent, timeMs: 
     case 'previous':
       return startPreviousItem(items, state, timeMs);
     case 'replay':
-      // Broken items get another try, since a load can fail for want of a decoder or of time.
+      // Broken items get another try, since a load can fail through a timeout or a lack of decoders.
       return startItem({ ...state, isPaused: false, brokenIndexes: new Set() }, 0);
     case 'itemLoaded':
       return { ...state, loadedIndexes: [...state.loadedIndexes, event.itemIndex] };
@@ -121,7 +121,7 @@ function applyEvent(items: Items, state: MovieState, event: MovieEvent, timeMs: 
 }
 
 /** An item's time runs only while the movie plays and the item is loaded. A text card needs no loading. */
-function updateStopwatch(items: Items, state: MovieState, timeMs: number): MovieState {
+function updateRunningTime(items: Items, state: MovieState, timeMs: number): MovieState {
   const item = items[state.itemIndex];
   const isLoaded =
     item !== undefined && (item.card !== null || state.loadedIndexes.includes(state.itemIndex));
@@ -140,5 +140,5 @@ export function reduceMovie(items: Items, state: MovieState, event: MovieEvent, 
   const loadedIndexes = listMountedIndexes(items, nextState).filter((index) =>
     nextState.loadedIndexes.includes(index),
   );
-  return updateStopwatch(items, { ...nextState, loadedIndexes }, timeMs);
+  return updateRunningTime(items, { ...nextState, loadedIndexes }, timeMs);
 }

@@ -15,6 +15,7 @@ import { createAttachmentQueue, type AttachmentActions, type AttachmentOutcome }
 import { createContentStore, type ContentState } from './contentStore';
 import { createNoteEditor, type NoteEditor } from './noteEditor';
 import { createPickerCapture, type PickerCapture } from './pickerCapture';
+import { createSheetStore, type SheetStore } from './sheetStore';
 import { createVoiceCapture, type VoiceCapture } from './voiceCapture';
 import { createWaypointEditor, type WaypointEditor, type WaypointRef } from './waypointEditor';
 import { WaypointError } from './waypointError';
@@ -27,7 +28,14 @@ interface WaypointDependencies extends StoreContext {
 
 /** Every operation that changes a trip rejects with code `readOnly` for a received trip. */
 export interface WaypointModule
-  extends WaypointEditor, NoteEditor, AccessStore, AttachmentActions, PickerCapture, VoiceCapture {
+  extends
+    WaypointEditor,
+    NoteEditor,
+    AccessStore,
+    AttachmentActions,
+    PickerCapture,
+    VoiceCapture,
+    SheetStore {
   state: StoreApi<ContentState>;
   hydrate(): Promise<void>;
   /** Reads the trip's records on the first call. Resolves after the edits that were requested before it. */
@@ -85,6 +93,7 @@ export function createWaypointModule(dependencies: WaypointDependencies): Waypoi
     ...pickerCapture,
     ...createNoteEditor(dependencies, contentStore),
     ...createVoiceCapture(captureDependencies),
+    ...createSheetStore(dependencies.playback),
     state: contentStore.state,
     hydrate: async () => contentStore.clearContent(),
     loadWaypoints: async (tripId) => (await contentStore.loadContent(tripId)).waypoints,

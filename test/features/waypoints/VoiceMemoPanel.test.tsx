@@ -24,22 +24,24 @@ const slideUp = (distance: number) =>
   sendHoldEvent('onGestureHandlerEvent', { state: State.ACTIVE, absoluteY: START_Y - distance });
 const tapControl = (testId: string) =>
   act(async () => fireGestureHandler(getByGestureTestId(`${testId}.tap`)));
-const elapse = (app: WaypointApp, durationMs: number) => act(() => advanceInSteps(app, durationMs));
+const advanceTime = (app: WaypointApp, durationMs: number) => act(() => advanceInSteps(app, durationMs));
 
 async function holdTile(durationMs: number) {
   const app = await renderWaypointSheet();
   await changeHoldState(State.BEGAN, State.ACTIVE);
-  await elapse(app, durationMs);
+  await advanceTime(app, durationMs);
   return app;
 }
 
 async function activateWithScreenReader(name: string) {
   const control = await screen.findByRole('button', { name });
-  if (Platform.OS === 'ios') fireEvent(control, 'accessibilityTap');
-  else fireEvent(control, 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
+  await act(async () => {
+    if (Platform.OS === 'ios') fireEvent(control, 'accessibilityTap');
+    else fireEvent(control, 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
+  });
 }
 
-test('holding shows the timer and the way out', async () => {
+test('holding shows the timer and the release hint', async () => {
   await holdTile(18_000);
   expect(screen.getByTestId('voiceMemo.elapsed')).toHaveTextContent('0:18');
   expect(screen.getByText('Let go to save · slide up to keep recording')).toBeOnTheScreen();
@@ -56,7 +58,7 @@ test('sliding up records on after the release, until a tap', async () => {
   const app = await holdTile(1000);
   await slideUp(80);
   await releaseHold();
-  await elapse(app, 4000);
+  await advanceTime(app, 4000);
   await tapControl('voiceMemo.button');
   expect(await screen.findByText('Voice memo · 0:05')).toBeOnTheScreen();
 });
@@ -102,7 +104,7 @@ test('the last seconds count down', async () => {
 test('a screen reader starts and stops it by activation', async () => {
   const app = await renderWaypointSheet();
   await activateWithScreenReader('Voice Memo');
-  await elapse(app, 2000);
+  await advanceTime(app, 2000);
   await activateWithScreenReader('Stop and save');
   expect(await screen.findByText('Voice memo · 0:02')).toBeOnTheScreen();
 });
@@ -111,7 +113,7 @@ test('closing the sheet saves a hands-free recording', async () => {
   const app = await renderWaypointSheet();
   await tapControl('voiceMemo.tile');
   await pressButton('Hands-free');
-  await elapse(app, 2000);
+  await advanceTime(app, 2000);
   await pressButton('Close');
   await waitFor(async () => expect(await listNotes(app)).toMatchObject([{ kind: 'audio', durationS: 2 }]));
 });

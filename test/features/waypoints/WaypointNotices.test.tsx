@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { settlePromises } from '../../support/fixes';
@@ -8,14 +8,26 @@ import { launchNativeWithWaypoint } from '../../support/waypointSheet';
 
 silenceErrorLog();
 
-test('a photo that a kill interrupted is announced, and opens', async () => {
+async function openRecoveredPhoto() {
   const app = await launchNativeWithWaypoint();
   app.services.faults.setPlan((_index, key) => (key.includes('/notes/') ? 'kill' : null));
   await pickMedia(app, 'photo', [{ kind: 'photo' }]);
   await renderApp(await relaunch(app));
   await screen.findByText('Recovered the note that you were adding when the app closed.');
   await pressButton('Open');
+}
+
+test('a photo that a kill interrupted is announced, and opens', async () => {
+  await openRecoveredPhoto();
   expect(await screen.findByRole('button', { name: 'View Photo' })).toBeOnTheScreen();
+});
+
+test('the sheet of a recovered photo returns after the viewer', async () => {
+  await openRecoveredPhoto();
+  await pressButton('View Photo');
+  await waitFor(() => expect(screen.queryByTestId('waypoint.sheet')).toBeNull());
+  await pressButton('Close');
+  expect(await screen.findByTestId('waypoint.sheet')).toBeOnTheScreen();
 });
 
 test('a kill behind the camera is recovered on Android and reported on iOS', async () => {

@@ -90,10 +90,10 @@ describe('text', () => {
   test.each<[string, (app: WaypointApp) => void]>([
     ['half a second after typing', ({ services }) => services.clock.advanceTime(500)],
     ['in the background', ({ services }) => services.lifecycle.setVisibility('background')],
-  ])('a draft survives a kill %s', async (_name, elapse) => {
+  ])('a draft survives a kill %s', async (_name, triggerAutosave) => {
     const app = await writeDraft('Half a thou');
     await act(async () => {
-      elapse(app);
+      triggerAutosave(app);
       await readContent(app);
     });
     expect(await listDraftTexts(await relaunch(app))).toEqual(['Half a thou']);
@@ -105,6 +105,17 @@ describe('text', () => {
     await pressButton('Discard draft');
     await pressButton('Discard');
     await waitFor(async () => expect(await listDraftTexts(app)).toEqual([]));
+  });
+
+  test('an unsaved change to a note is discarded without the note', async () => {
+    const app = await renderWaypointSheet((launchedApp) => addTextNote(launchedApp, 'Choppy'));
+    await pressButton('Edit Text, Choppy');
+    await enterText('Text note', 'Glassy');
+    await pressButton('Keep Draft');
+    await pressButton('Discard draft');
+    await pressButton('Discard');
+    await screen.findByText('Text · tap to edit');
+    expect(await act(() => listNotes(app))).toMatchObject([{ text: 'Choppy' }]);
   });
 
   test('a note is edited in place', async () => {

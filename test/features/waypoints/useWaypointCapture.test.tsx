@@ -37,6 +37,16 @@ test('the Photo button confirms the photo without opening the sheet', async () =
   expect(screen.queryByTestId('waypoint.sheet')).toBeNull();
 });
 
+test('the toast opens the waypoint after the recording screen has closed', async () => {
+  const { services } = await renderRecording(5);
+  services.mediaPicker.setNextResult([{ kind: 'photo' }]);
+  await pressButton('Photo');
+  await screen.findByText('Photo saved at a new waypoint.');
+  await pressButton('Minimise');
+  await pressButton('Open');
+  expect(await screen.findByRole('button', { name: 'View Photo' })).toBeOnTheScreen();
+});
+
 test('the Photo button opens the sheet when the photo is not saved', async () => {
   const { services } = await renderRecording(5);
   services.mediaPicker.setNextResult([{ kind: 'photo' }]);
@@ -53,7 +63,7 @@ test('the Photo button links to Settings when the camera is denied', async () =>
   expect(services.systemLog.settingsOpenCount).toBe(1);
 });
 
-test('Add Waypoint still works after a toast asked for a deleted waypoint', async () => {
+async function openDeletedWaypoint() {
   const { runtime, services, tripId } = await renderRecording(5);
   services.mediaPicker.setNextResult([{ kind: 'photo' }]);
   await pressButton('Photo');
@@ -61,6 +71,15 @@ test('Add Waypoint still works after a toast asked for a deleted waypoint', asyn
   const [waypoint] = await runtime.waypoints.loadWaypoints(tripId);
   await act(() => runtime.waypoints.deleteWaypoint({ tripId, waypointId: waypoint!.id }));
   await pressButton('Open');
+}
+
+test('a toast that asks for a deleted waypoint says so', async () => {
+  await openDeletedWaypoint();
+  expect(await screen.findByText('That has been deleted.')).toBeOnTheScreen();
+});
+
+test('Add Waypoint still works after a toast asked for a deleted waypoint', async () => {
+  await openDeletedWaypoint();
   await pressButton('Add Waypoint');
   expect(await screen.findByTestId('waypoint.sheet')).toBeOnTheScreen();
 });
