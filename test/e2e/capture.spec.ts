@@ -117,5 +117,5 @@ test('library pictures join a finished trip at a point chosen on the chart', asy
   await pressButton(page, 'Add Waypoint Here');
   await attachFromLibrary(page, ['Sunset', 'Cove']);
   await waitForNoteCount(page, 2);
-  await expect(page.getByTestId('waypoint.card').first()).toContainText(/Waypoint 1.*2 notes/);
+  await expect(page.getByTestId('waypoint.card').first()).toContainText(/Waypoint 1.*2\snotes/);
 });
