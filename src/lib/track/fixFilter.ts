@@ -9,8 +9,10 @@ const MAX_ACCURACY_M = 50;
 const MAX_ACCELERATION_MPS2 = 30;
 /** A longer interval would excuse any jump in the acceleration test. */
 const MAX_JUMP_INTERVAL_S = 2;
-/** Well above any recreational boat. Bounds a step when no earlier speed is known. */
+/** Well above any recreational boat. */
 const MAX_SPEED_MPS = 100;
+/** Lower, since a position that glides back from an error looks like fast travel when no speed contradicts it. */
+const MAX_DERIVED_SPEED_MPS = 50;
 const STEP_TOLERANCE_M = 10;
 const STEP_TOLERANCE_MPS = 2;
 /** In a gap, the boat may have gone this much faster than at either end. */
@@ -94,7 +96,8 @@ function isPlausibleStep(previous: RawFix, fix: RawFix, stepM: number): boolean 
   const previousSpeedMps = previous.speedMps ?? speedMps;
   const maxSpeedJumpMps = MAX_ACCELERATION_MPS2 * Math.min(intervalS, MAX_JUMP_INTERVAL_S);
 
-  if (speedMps > MAX_SPEED_MPS || Math.abs(speedMps - previousSpeedMps) > maxSpeedJumpMps) return false;
+  if (fix.speedMps === null && speedMps > MAX_DERIVED_SPEED_MPS) return false;
+  if (Math.abs(speedMps - previousSpeedMps) > maxSpeedJumpMps) return false;
   if (intervalS > MAX_CONTINUOUS_INTERVAL_S) {
     return impliedSpeedMps <= Math.max(previousSpeedMps, speedMps) + GAP_TOLERANCE_MPS;
   }

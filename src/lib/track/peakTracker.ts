@@ -1,13 +1,13 @@
-import { ascending } from 'd3-array';
+import { ascending, pairs } from 'd3-array';
 
 import { computeDistanceM } from '../geo/coordinates';
 import { GRAVITY_MPS2 } from '../units/speed';
 import { computeIntervalS, MAX_CONTINUOUS_INTERVAL_S, type TimedPosition } from './fixHistory';
 
 const WINDOW_LENGTH = 5;
-/** A slower receiver's window has this many samples, once they span MIN_WINDOW_DURATION_S. */
+/** Spans as much time at 2 s between fixes as WINDOW_LENGTH does at 1 s. */
 const SPARSE_WINDOW_LENGTH = 3;
-const MIN_WINDOW_DURATION_S = 3.6;
+const MIN_SPARSE_INTERVAL_S = 1.8;
 /** Thins a faster receiver to about 1 Hz, so that a window spans about 4 s at any rate. */
 const MIN_SAMPLE_INTERVAL_S = 0.9;
 /** The acceleration is the slope across this many successive medians, about 2 s. */
@@ -40,9 +40,9 @@ export function createPeakTracker(maxSpeedMps: number, maxAccelG: number): PeakT
   return { maxSpeedMps, maxAccelG, window: [], medians: [] };
 }
 
-function measureDurationS(samples: readonly SpeedSample[]): number {
-  const [first, last] = [samples[0], samples.at(-1)];
-  return first && last ? computeIntervalS(first, last) : 0;
+/** One missed fix does not make a receiver slow, so every interval must be long. */
+function isSparse(samples: readonly SpeedSample[]): boolean {
+  return pairs(samples, computeIntervalS).every((intervalS) => intervalS >= MIN_SPARSE_INTERVAL_S);
 }
 
 /** The speed that both ends of a gap and the straight line between them bear out. */
@@ -52,8 +52,7 @@ function computeGapSpeedMps(start: SpeedSample, end: SpeedSample): number {
 
 /** Returns null unless the window is full and its path agrees with its speeds. */
 function findTrustedMedian(samples: readonly WindowSample[]): SpeedSample | null {
-  const isSparse = measureDurationS(samples.slice(-SPARSE_WINDOW_LENGTH)) >= MIN_WINDOW_DURATION_S;
-  const length = isSparse ? SPARSE_WINDOW_LENGTH : WINDOW_LENGTH;
+  const length = isSparse(samples) ? SPARSE_WINDOW_LENGTH : WINDOW_LENGTH;
   const window = samples.slice(-length);
   const middleIndex = (length - 1) / 2;
   const [first, centre, last] = [window[0], window[middleIndex], window[length - 1]];

@@ -132,3 +132,8 @@ test('whatever arrives, the accepted fixes are finite and in time order', () => 
     { seed: 20270109, numRuns: 500 },
   );
 });
+
+test('positions that glide at 70 m/s without a speed are dropped', () => {
+  const fixes = buildFixes({ count: 10, speedMps: 70 }).map((fix) => ({ ...fix, speedMps: null }));
+  expect(filterFixes(fixes)).toEqual([]);
+});
