@@ -35,6 +35,8 @@ const replaceSpeeds = (speedsByIndex: Record<number, number>) => (log: LaunchLog
   fixes: log.fixes.map((fix, index) => ({ ...fix, speedMps: speedsByIndex[index] ?? fix.speedMps })),
 });
 
+const setTarget = (targetKmh: number) => (log: LaunchLog) => ({ ...log, targetSpeedMps: targetKmh / 3.6 });
+
 describe.each([
   ['flat', 'fused'],
   ['noSensor', 'gps'],
@@ -111,6 +113,43 @@ test('a speed spike does not end the run', async () => {
   const run = await armRun({}, replaceSpeeds({ 8: 16 }));
   await run.playUntil();
   expect(run.getResult()?.durationS).toBeCloseTo(6, 1);
+});
+
+test('a speed spike that Stop leaves unconfirmed gives no time', async () => {
+  const run = await armRun({ thrustCurve: NO_THRUST }, replaceSpeeds({ 8: 16 }));
+  await run.playUntil(8.6);
+  run.holeshots.stopRun();
+  expect(run.getState()).toEqual({ phase: 'abandoned', reason: 'tooShort' });
+});
+
+test('after Go, one stray fix above a 10 km/h target does not end the run', async () => {
+  const run = await armRun({ thrustCurve: NO_THRUST }, (log) =>
+    replaceSpeeds({ 8: 3.2 })(setTarget(10)(log)),
+  );
+  await run.playUntil(3);
+  run.holeshots.startRun();
+  await run.playUntil();
+  expect(run.getState().phase).toBe('running');
+});
+
+test('Go without a launch times out at rest', async () => {
+  const run = await armRun({ thrustCurve: NO_THRUST, durationS: 40 });
+  await run.playUntil(3);
+  run.holeshots.startRun();
+  await run.playUntil();
+  expect(run.getResult()).toMatchObject({ endReason: 'timeout', maxSpeedMps: 0, milestones: [] });
+});
+
+test.each([
+  [10, 1.2],
+  [120, 14.4],
+])('a %d km/h target is reached in %d s', async (targetKmh, expectedS) => {
+  const run = await armRun(
+    { thrustCurve: createConstantThrust(6, 130), durationS: 26 },
+    setTarget(targetKmh),
+  );
+  await run.playUntil();
+  expect(run.getResult()).toMatchObject({ endReason: 'target', durationS: expect.closeTo(expectedS, 1) });
 });
 
 test('a phone clock that is 3 s ahead of GPS time does not change the result', async () => {

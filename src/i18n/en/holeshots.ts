@@ -66,7 +66,8 @@ export const holeshots = {
       fused: 'Timed from the launch, by GPS and the motion sensor.',
       gps: 'Timed by GPS alone. A phone that stays fixed in a mount adds its motion sensor, for a closer time.',
     },
-    approximateMessage: 'GPS was noisy or had gaps, so the time may be off by a second or so.',
+    approximateMessage:
+      'GPS was noisy, or the start or finish was unclear, so the time may be off by a second or more.',
     notes: 'Notes',
     notesPlaceholder: 'Prop, load, trim, water…',
     editNotes: 'Edit Notes',

@@ -2,8 +2,9 @@ import { max } from 'd3-array';
 
 import type { Holeshot, HoleshotSample } from '../model/holeshot';
 import type { SpeedUnit } from '../units/speed';
+import { isSpeedJump } from './fixBuffer';
 import { estimateByFusion } from './fusedEstimate';
-import { estimateFromGps, extrapolateLaunch, findFirstMovingIndex, hasIdleFix } from './gpsEstimate';
+import { estimateFromGps, extrapolateLaunch, findFirstMovingIndex, isRollingLaunch } from './gpsEstimate';
 import { computeMilestones } from './milestones';
 import {
   MAX_RUN_DURATION_S,
@@ -22,6 +23,9 @@ const TARGET_TOLERANCE_MPS = 0.1;
 const APPROACH_WINDOW_S = 0.5;
 /** A crossing this much later than its approach predicts comes from drift, after the speed levelled off. */
 const MAX_CROSSING_DELAY_S = 0.15;
+/** Below this acceleration, the error of the speed moves the crossing of the target by over 0.3 s. */
+const MIN_FINAL_ACCELERATION_MPS2 = 0.3;
+const FINAL_ACCELERATION_WINDOW_S = 2;
 
 export interface RunRecording {
   fixes: readonly SpeedFix[];
@@ -42,7 +46,7 @@ export interface RunAnalysis {
 
 /**
  * A boat that levels off at the target leaves the fused speed a hair to either side of it, so the crossing
- * is then extrapolated from the approach. Null when the speed never comes that close.
+ * is then extrapolated from the approach. Null when neither falls within the series.
  */
 export function findFusedTargetTime(speed: Series, targetSpeedMps: number, startS: number): number | null {
   const approachS = findCrossingTime(speed, targetSpeedMps - TARGET_TOLERANCE_MPS, startS);
@@ -50,7 +54,8 @@ export function findFusedTargetTime(speed: Series, targetSpeedMps: number, start
   const predictedS =
     approachS + TARGET_TOLERANCE_MPS / computeSlope(speed, approachS - APPROACH_WINDOW_S, approachS);
   const crossingS = findCrossingTime(speed, targetSpeedMps, startS);
-  return crossingS !== null && crossingS <= predictedS + MAX_CROSSING_DELAY_S ? crossingS : predictedS;
+  if (crossingS !== null && crossingS <= predictedS + MAX_CROSSING_DELAY_S) return crossingS;
+  return predictedS <= (speed.timesS.at(-1) ?? startS) ? predictedS : null;
 }
 
 interface TimedEstimate extends SpeedEstimate {
@@ -100,13 +105,26 @@ function findRunEnd(
   return isStopped ? { endS: Math.min(endS, lastS), endReason } : { endS: lastS, endReason: 'timeout' };
 }
 
+/** Whether the target rests on a last fix that may be a spike, with no motion samples to support it. */
+function isTargetUnconfirmed({ method }: TimedEstimate, { fixes, endS, endReason }: RunRecording): boolean {
+  const [previous, last] = fixes.slice(-2);
+  if (method === 'fused' || endReason !== 'target' || !previous || !last) return false;
+  return last.tS <= endS && isSpeedJump(previous, last);
+}
+
+function isApproachFlat({ speed, targetS }: TimedEstimate): boolean {
+  if (targetS === null) return false;
+  return computeSlope(speed, targetS - FINAL_ACCELERATION_WINDOW_S, targetS) < MIN_FINAL_ACCELERATION_MPS2;
+}
+
 /** Returns null when the recording holds too little of a run to measure. */
 export function analyzeRun(recording: RunRecording, unit: SpeedUnit): RunAnalysis | null {
   const estimate = chooseEstimate(recording);
   const { launchS, method } = estimate;
-  const isApproximate = estimate.isApproximate || !hasIdleFix(recording.fixes);
+  const isApproximate =
+    estimate.isApproximate || isRollingLaunch(recording.fixes) || isApproachFlat(estimate);
   const { endS, endReason } = findRunEnd(estimate, recording);
-  if (endS - launchS < MIN_RUN_DURATION_S) return null;
+  if (endS - launchS < MIN_RUN_DURATION_S || isTargetUnconfirmed(estimate, recording)) return null;
 
   const samples = buildRunSamples(estimate, recording.fixes, launchS, endS);
   const timing = {

@@ -1,4 +1,4 @@
-import type { SpeedFix } from './runData';
+import { MOVING_SPEED_MPS, type SpeedFix } from './runData';
 
 /** No boat gains this much from one fix to the next and loses it again by the following one. */
 const SPIKE_SPEED_MPS = 4;
@@ -12,10 +12,15 @@ export interface FixBuffer {
   dropFixesBefore(tS: number): void;
 }
 
+/** Whether `fix` is far above `neighbor`, or is moving while `neighbor` is idle. */
+export function isSpeedJump(neighbor: SpeedFix, fix: SpeedFix): boolean {
+  const hasLeftIdle = neighbor.speedMps < MOVING_SPEED_MPS && fix.speedMps >= MOVING_SPEED_MPS;
+  return hasLeftIdle || fix.speedMps - neighbor.speedMps > SPIKE_SPEED_MPS;
+}
+
 function isSpeedSpike(before: SpeedFix, fix: SpeedFix, after: SpeedFix): boolean {
-  const riseMps = fix.speedMps - before.speedMps;
-  const fallMps = fix.speedMps - after.speedMps;
-  return Math.min(riseMps, fallMps) > SPIKE_SPEED_MPS || Math.max(riseMps, fallMps) < -SPIKE_SPEED_MPS;
+  const isDropout = Math.min(before.speedMps, after.speedMps) - fix.speedMps > SPIKE_SPEED_MPS;
+  return isDropout || (isSpeedJump(before, fix) && isSpeedJump(after, fix));
 }
 
 export function createFixBuffer(): FixBuffer {

@@ -4,6 +4,7 @@ import {
   IDLE_WINDOW_S,
   LAUNCH_ACCELERATION_MPS2,
   MOVING_SPEED_MPS,
+  READY_SPEED_MPS,
   selectInterval,
   type SpeedEstimate,
   type SpeedFix,
@@ -17,6 +18,9 @@ const LEVEL_SLOPE_FRACTION = 0.25;
 /** A fix this close before the launch may already show some of it, so it does not count as idle. */
 const IDLE_MARGIN_S = 1.5;
 const MIN_IDLE_LEAD_S = 0.5;
+const MAX_IDLE_LEAD_S = 3.5;
+/** With fewer fixes between idle and the target, no interval is known to lie wholly within the rise. */
+const MIN_RISING_FIX_COUNT = 2;
 
 type SpeedPoint = Pick<SpeedFix, 'tS' | 'speedMps'>;
 
@@ -53,10 +57,12 @@ export function extrapolateLaunch(fixes: readonly SpeedFix[]): SpeedPoint | null
   return { tS: movingFix.tS - (movingFix.speedMps - idleSpeedMps) / slopeMps2, speedMps: idleSpeedMps };
 }
 
-/** False when the launch came before, or right upon, the first fix: nothing then shows the boat at rest. */
-export function hasIdleFix(fixes: readonly SpeedFix[]): boolean {
-  const launchS = extrapolateLaunch(fixes)?.tS ?? Infinity;
-  return fixes.some(({ tS }) => tS <= launchS - MIN_IDLE_LEAD_S);
+/** Whether no fix shows the boat at rest shortly before its launch. False without a launch. */
+export function isRollingLaunch(fixes: readonly SpeedFix[]): boolean {
+  const launch = extrapolateLaunch(fixes);
+  if (!launch) return false;
+  const leadingFixes = selectInterval(fixes, launch.tS - MAX_IDLE_LEAD_S, launch.tS - MIN_IDLE_LEAD_S);
+  return leadingFixes.every(({ speedMps }) => speedMps >= READY_SPEED_MPS);
 }
 
 /**
@@ -88,6 +94,11 @@ function hasDefectiveFix(fixes: readonly SpeedFix[], launchS: number, targetSpee
     );
 }
 
+function isRiseUndersampled(fixes: readonly SpeedFix[], targetSpeedMps: number): boolean {
+  const targetIndex = fixes.findIndex(({ speedMps }) => speedMps >= targetSpeedMps);
+  return targetIndex >= 0 && targetIndex - findFirstMovingIndex(fixes) < MIN_RISING_FIX_COUNT;
+}
+
 /** Estimates the speed from the fixes alone. The receiver's lag shifts launch and target alike, so it cancels. */
 export function estimateFromGps(fixes: readonly SpeedFix[], targetSpeedMps: number): SpeedEstimate {
   const launch = extrapolateLaunch(fixes);
@@ -96,6 +107,8 @@ export function estimateFromGps(fixes: readonly SpeedFix[], targetSpeedMps: numb
     speed: createSeries(insertLevelOffPoint(points, targetSpeedMps), ({ speedMps }) => speedMps),
     launchS: launch?.tS ?? null,
     lagS: 0,
-    isApproximate: hasDefectiveFix(fixes, launch?.tS ?? -Infinity, targetSpeedMps),
+    isApproximate:
+      hasDefectiveFix(fixes, launch?.tS ?? -Infinity, targetSpeedMps) ||
+      isRiseUndersampled(fixes, targetSpeedMps),
   };
 }

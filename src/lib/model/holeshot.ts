@@ -40,7 +40,7 @@ export const holeshotSchema = z.object({
   milestones: z.array(milestoneSchema).max(MAX_MILESTONE_COUNT),
   /** `fused` combines GPS with the motion sensor. */
   method: z.enum(['fused', 'gps']),
-  /** The fixes were too noisy or too sparse for the usual accuracy. */
+  /** The fixes were too noisy or sparse, or the start or finish too indistinct, for the usual accuracy. */
   isApproximate: z.boolean(),
 });
 

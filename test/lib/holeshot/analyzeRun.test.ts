@@ -52,7 +52,7 @@ test('positions are corrected for the lag', () => {
 });
 
 test('positions cross the antimeridian the short way', () => {
-  const fixes = buildSpeedFixes([0, 0, 5, 10, 15]).map((fix) => ({
+  const fixes = buildSpeedFixes([0, 0, 5, 10, 15, 16]).map((fix) => ({
     ...fix,
     lon: fix.tS < 3 ? 179.9999 : -179.9999,
   }));
@@ -65,6 +65,22 @@ test('noisy fixes make the result approximate', () => {
     method: 'fused',
     isApproximate: true,
   });
+});
+
+test('by GPS alone, a target that is reached within two fixes is approximate', () => {
+  const changes = { fixes: buildSpeedFixes([0, 0, 0, 1.7, 3.3, 3.3]), targetSpeedMps: 10 / 3.6, endS: 4 };
+  expect(analyzeLaunch({ mount: 'noSensor' }, changes).figures.isApproximate).toBe(true);
+});
+
+test('a launch from a steady speed above 3 km/h is approximate', () => {
+  const computeThrust = (_speedMps: number, tS: number) => (tS < 2 ? 0.6 : tS < 8 ? 0 : TARGET_MPS / 6);
+  const { figures } = analyzeLaunch({ thrustCurve: computeThrust, durationS: 24 });
+  expect(figures).toMatchObject({ method: 'fused', isApproximate: true });
+});
+
+test('a target that the boat barely reaches is approximate', () => {
+  const { figures } = analyzeLaunch({ thrustCurve: createPlaningThrust(0.4, 0, 14), durationS: 24 });
+  expect(figures).toMatchObject({ endReason: 'target', method: 'fused', isApproximate: true });
 });
 
 test('a phone that is picked up during the run falls back to GPS', () => {
@@ -152,4 +168,9 @@ test('the samples satisfy the stored schema', () => {
 test('a speed that levels off a hair below the target still gives the crossing', () => {
   const speed = { timesS: [0, 4.99, 9], values: [0, 9.98, 10.01] };
   expect(findFusedTargetTime(speed, 10, 0)).toBeCloseTo(5, 6);
+});
+
+test('the crossing is not extrapolated beyond the data', () => {
+  const speed = { timesS: [0, 5, 9], values: [0, 9.8, 9.92] };
+  expect(findFusedTargetTime(speed, 10, 0)).toBeNull();
 });

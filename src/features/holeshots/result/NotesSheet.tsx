@@ -14,7 +14,7 @@ interface NotesSheetProps {
   onClose: () => void;
 }
 
-/** Closing it in any way stores the text. After a failed write it reopens with the text as typed. */
+/** Closing it in any way stores the text. After a failed write, the typed text is there when it next opens. */
 export function NotesSheet({ holeshot, isOpen, onClose }: NotesSheetProps): ReactElement {
   const { holeshots } = useRuntime();
   const showFailure = useFailureToast();
