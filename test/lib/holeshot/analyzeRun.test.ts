@@ -73,7 +73,10 @@ test('by GPS alone, a target that is reached within two fixes is approximate', (
 });
 
 test('a launch from a steady speed above 3 km/h is approximate', () => {
-  const computeThrust = (_speedMps: number, tS: number) => (tS < 2 ? 0.6 : tS < 8 ? 0 : TARGET_MPS / 6);
+  function computeThrust(_speedMps: number, tS: number) {
+    if (tS < 2) return 0.6;
+    return tS < 8 ? 0 : TARGET_MPS / 6;
+  }
   const { figures } = analyzeLaunch({ thrustCurve: computeThrust, durationS: 24 });
   expect(figures).toMatchObject({ method: 'fused', isApproximate: true });
 });
