@@ -45,6 +45,14 @@ test.each([
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
+test.each([
+  [true, 'Approximate, so not ranked'],
+  [false, 'Your only exact time'],
+])('a result with isApproximate %s is not ranked against the other kind', async (isApproximate, expected) => {
+  await openUnsavedResult({ isApproximate }, { durationS: 6.2, isApproximate: !isApproximate });
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
 test('a run that missed the target shows the speed that it reached', async () => {
   await openUnsavedResult({ endReason: 'timeout', durationS: 30, maxSpeedMps: 10 });
   expect(screen.getByText('0–50 km/h · target missed')).toBeOnTheScreen();

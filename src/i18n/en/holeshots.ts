@@ -61,6 +61,8 @@ export const holeshots = {
     newBest: 'New best by %{gap}',
     best: 'Your best by %{gap}',
     equal: 'Equals your best',
+    unranked: 'Approximate, so not ranked',
+    onlyExact: 'Your only exact time',
     behind: '%{gap} behind your best',
     method: {
       fused: 'Timed from the launch, by GPS and the motion sensor.',

@@ -30,11 +30,12 @@ export function computeGapS(timeS: number, referenceS: number): number {
   return roundValue(roundValue(timeS, 1) - roundValue(referenceS, 1), 1);
 }
 
-/** The fastest run that reached each target, by the key of the target. */
+/** The fastest run that reached each target, by the key of the target. An approximate time never beats an exact one. */
 export function findBestRuns(holeshots: readonly Holeshot[]): Map<number, Holeshot | undefined> {
   return rollup(
     holeshots.filter(({ endReason }) => endReason === 'target'),
-    (runs) => least(runs, ({ durationS }) => durationS),
+    (runs) =>
+      least(runs, (a, b) => Number(a.isApproximate) - Number(b.isApproximate) || a.durationS - b.durationS),
     ({ targetSpeedMps }) => getTargetKey(targetSpeedMps),
   );
 }

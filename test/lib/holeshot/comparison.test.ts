@@ -22,6 +22,11 @@ test('the best run is the fastest that reached the same target', () => {
   expect(findBestRun(holeshots, 50 / 3.6)).toBe(fast.holeshot);
 });
 
+test('a faster approximate time is not the best run', () => {
+  const approximate = buildHoleshot({ durationS: 4, isApproximate: true });
+  expect(findBestRun([approximate.holeshot, slow.holeshot], 50 / 3.6)).toBe(slow.holeshot);
+});
+
 test('a run recorded in km/h has round milestones in mph', () => {
   const times = computeMilestones(fast, 'mph').map(({ tS }) => tS);
   expect(times).toEqual([1.609, 3.219, 4.828, 5].map((tS) => expect.closeTo(tS, 2)));

@@ -16,6 +16,13 @@ export function BestRunBadge({ holeshot, isSaved }: { holeshot: Holeshot; isSave
     return <Badge tone="info" icon="flag-checkered" label={label} />;
   }
 
+  if (holeshot.isApproximate !== bestRun.isApproximate) {
+    const label = translate(
+      holeshot.isApproximate ? 'holeshots.result.unranked' : 'holeshots.result.onlyExact',
+    );
+    return <Badge tone="info" icon="timer-outline" label={label} />;
+  }
+
   const gapS = computeGapS(holeshot.durationS, bestRun.durationS);
   const gap = formatRunTime(Math.abs(gapS));
   if (gapS > 0)
