@@ -1,3 +1,5 @@
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+
 import { toIsoDateTime } from '../../src/lib/model/fields';
 import type { TrackPoint } from '../../src/lib/model/trackPoint';
 import { computeTrackStatistics } from '../../src/lib/track/trackStatistics';
@@ -9,8 +11,6 @@ import { scenarioSchema } from '../simulator/scenario';
 import { SAMPLE_TRIPS, type SampleTrip } from './sampleTrips';
 
 const SYDNEY_SUMMER_OFFSET_MINUTES = 660;
-const MS_PER_HOUR = 3_600_000;
-const MS_PER_DAY = 24 * MS_PER_HOUR;
 
 function simulateTrack(
   { route, markCount, pausedMarkIndex = Infinity }: SampleTrip,
@@ -41,14 +41,16 @@ function simulateTrack(
 }
 
 export async function installSampleTrips({ services, database, overviews, trips }: Runtime): Promise<void> {
-  const offsetMs = SYDNEY_SUMMER_OFFSET_MINUTES * 60_000;
+  const offsetMs = SYDNEY_SUMMER_OFFSET_MINUTES * millisecondsInMinute;
   const localMidnightMs =
-    Math.floor((services.clock.getTimeMs() + offsetMs) / MS_PER_DAY) * MS_PER_DAY - offsetMs;
+    Math.floor((services.clock.getTimeMs() + offsetMs) / millisecondsInDay) * millisecondsInDay - offsetMs;
 
   for (const sample of SAMPLE_TRIPS) {
     const { id, name, origin, startPlaceName } = sample;
     const startTimeMs =
-      localMidnightMs - sample.ageDays * MS_PER_DAY + Math.round(sample.startHour * MS_PER_HOUR);
+      localMidnightMs -
+      sample.ageDays * millisecondsInDay +
+      Math.round(sample.startHour * millisecondsInHour);
     const points = simulateTrack(sample, startTimeMs);
     await writeTrackPoints(database, id, points);
     await overviews.writeOverview(id, points);

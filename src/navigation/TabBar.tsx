@@ -9,7 +9,7 @@ import { createThemedStyles } from '../theme/theme';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
 import { PressableSurface } from '../ui/PressableSurface';
-import { useIsLandscape } from '../ui/useIsLandscape';
+import { useIsLandscape } from '../ui/windowSizeHooks';
 import type { TabRoutes } from './routes';
 
 const TAB_ICONS: Record<keyof TabRoutes, IconName> = {

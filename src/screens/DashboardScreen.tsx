@@ -7,7 +7,7 @@ import { StartActions } from '../features/gauges/StartActions';
 import { useLiveSensors } from '../features/gauges/useLiveSensors';
 import { translate } from '../i18n/translate';
 import { ScreenLayout } from '../ui/ScreenLayout';
-import { useIsLandscape } from '../ui/useIsLandscape';
+import { useIsLandscape } from '../ui/windowSizeHooks';
 
 export function DashboardScreen(): ReactElement {
   useLiveSensors();

@@ -8,7 +8,7 @@ import { translate } from '../i18n/translate';
 import type { RouteProps } from '../navigation/routes';
 import { ScreenLayout } from '../ui/ScreenLayout';
 import { StatusPanel } from '../ui/StatusPanel';
-import { useIsLandscape } from '../ui/useIsLandscape';
+import { useIsLandscape } from '../ui/windowSizeHooks';
 
 export function EditWaypointsScreen({ navigation, route }: RouteProps<'EditWaypoints'>): ReactElement {
   const trip = useTrip(route.params.tripId);

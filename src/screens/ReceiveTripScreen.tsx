@@ -9,7 +9,7 @@ import { useReceiveTrip } from '../features/sharing/useReceiveTrip';
 import { translate } from '../i18n/translate';
 import type { RouteProps } from '../navigation/routes';
 import { ScreenLayout } from '../ui/ScreenLayout';
-import { useIsLandscape } from '../ui/useIsLandscape';
+import { useIsLandscape } from '../ui/windowSizeHooks';
 
 export function ReceiveTripScreen({ navigation }: RouteProps<'ReceiveTrip'>): ReactElement {
   const model = useReceiveTrip();

@@ -7,7 +7,7 @@ import { UnreadableNotice } from '../features/trips/UnreadableNotice';
 import { useSavedTrips } from '../features/trips/useSavedTrips';
 import { translate } from '../i18n/translate';
 import { ScreenLayout } from '../ui/ScreenLayout';
-import { useIsLandscape } from '../ui/useIsLandscape';
+import { useIsLandscape } from '../ui/windowSizeHooks';
 
 export function TripsScreen(): ReactElement {
   const { trips, unreadableCount } = useSavedTrips();

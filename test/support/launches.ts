@@ -16,7 +16,9 @@ export function buildRecording(options: Partial<LaunchOptions> = {}) {
 
 /** One fix a second from 0 s. A null speed is a missing fix. */
 export function buildSpeedFixes(speedsMps: (number | null)[]): SpeedFix[] {
-  return speedsMps.flatMap((speedMps, tS) => (speedMps === null ? [] : [{ tS, speedMps, isSpeedMeasured: true, lat: 0, lon: 0 }]));
+  return speedsMps.flatMap((speedMps, tS) =>
+    speedMps === null ? [] : [{ tS, speedMps, isSpeedMeasured: true, lat: 0, lon: 0 }],
+  );
 }
 
 /** 50 samples a second from a flat phone at rest, changed by `getOverrides`. */

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { clampValue } from '../../lib/math/clamp';
 import { getMaxFontScale } from '../../theme/textStyles';
-import { useIsLandscape } from '../../ui/useIsLandscape';
+import { useIsLandscape } from '../../ui/windowSizeHooks';
 
 /** The width of a Dashboard column, with its margins, at which two regular tiles or buttons share a row. */
 const MIN_REGULAR_WIDTH = 372;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MEDIA_BACKGROUND } from '../../theme/palettes';
 import { ThemeProvider } from '../../theme/theme';
-import { useIsLandscape } from '../../ui/useIsLandscape';
+import { useIsLandscape } from '../../ui/windowSizeHooks';
 import { MEDIA_THEME } from './mediaTheme';
 
 /** A black, full-bleed screen in the dark theme. Render sheets beside it, as they keep the app's theme. */

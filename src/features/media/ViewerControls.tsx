@@ -5,9 +5,8 @@ import { translate } from '../../i18n/translate';
 import type { MediaNote } from '../../lib/model/mediaNote';
 import { SPACE } from '../../theme/metrics';
 import { IconButton } from '../../ui/IconButton';
-import { useIsLandscape } from '../../ui/useIsLandscape';
+import { useIsLandscape, useIsShortWindow } from '../../ui/windowSizeHooks';
 import { Filmstrip } from './Filmstrip';
-import { useIsCompact } from './useIsCompact';
 
 interface ViewerControlsProps {
   notes: readonly MediaNote[];
@@ -27,7 +26,7 @@ export function ViewerControls({
   onSelect,
 }: ViewerControlsProps): ReactElement {
   const isLandscape = useIsLandscape();
-  const isCompact = useIsCompact();
+  const isCompact = useIsShortWindow();
   return (
     <View style={styles.controls}>
       {!isLandscape && noteControl}

@@ -13,7 +13,7 @@ import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Figure } from '../../ui/Figure';
-import { useIsLandscape } from '../../ui/useIsLandscape';
+import { useIsLandscape } from '../../ui/windowSizeHooks';
 import { bindUnits } from '../media/bindUnits';
 import { CardBackdrop } from '../media/CardBackdrop';
 import { MEDIA_THEME } from '../media/mediaTheme';

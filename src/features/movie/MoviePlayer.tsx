@@ -8,7 +8,7 @@ import { translate } from '../../i18n/translate';
 import { hasPicture } from '../../lib/waypoints/noteKinds';
 import { SPACE } from '../../theme/metrics';
 import { IconButton } from '../../ui/IconButton';
-import { useIsLandscape } from '../../ui/useIsLandscape';
+import { useIsLandscape } from '../../ui/windowSizeHooks';
 import { MediaEdge } from '../media/MediaEdge';
 import { MediaScreen } from '../media/MediaScreen';
 import { MediaTitleBar } from '../media/MediaTitleBar';

@@ -7,7 +7,7 @@ import type { TextCard } from '../../lib/movie/movieItems';
 import { SPACE } from '../../theme/metrics';
 import { FONT_FAMILY, TEXT_STYLES } from '../../theme/textStyles';
 import { AppText } from '../../ui/AppText';
-import { useIsLandscape } from '../../ui/useIsLandscape';
+import { useIsLandscape } from '../../ui/windowSizeHooks';
 import { QuoteMark } from '../media/QuoteMark';
 
 /** The short side of the screen on which a card is set at the title size. */

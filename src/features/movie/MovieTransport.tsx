@@ -6,7 +6,7 @@ import { CONTROL_HEIGHT, SPACE } from '../../theme/metrics';
 import { Icon, type IconName } from '../../ui/Icon';
 import { PressableSurface } from '../../ui/PressableSurface';
 import { PlayPauseButton } from '../media/PlayPauseButton';
-import { useIsCompact } from '../media/useIsCompact';
+import { useIsShortWindow } from '../../ui/windowSizeHooks';
 
 export type TransportCommand = 'play' | 'pause' | 'previous' | 'next';
 
@@ -16,7 +16,7 @@ interface MovieTransportProps {
 }
 
 export function MovieTransport({ isPaused, onCommand }: MovieTransportProps): ReactElement {
-  const isCompact = useIsCompact();
+  const isCompact = useIsShortWindow();
   const renderSkipButton = (command: 'previous' | 'next', icon: IconName): ReactElement => (
     <PressableSurface
       label={translate(`playback.${command}`)}

@@ -9,7 +9,7 @@ import { RADIUS, SPACE } from '../../theme/metrics';
 import type { FigureVariant } from '../../theme/textStyles';
 import { createThemedStyles } from '../../theme/theme';
 import { Figure } from '../../ui/Figure';
-import { useIsLandscape } from '../../ui/useIsLandscape';
+import { useIsLandscape } from '../../ui/windowSizeHooks';
 import { useElapsedTime, useRecording } from './useRecording';
 
 /** The open trip's elapsed time, distance and max speed. */

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { clampValue } from '../../lib/math/clamp';
-import { useIsLandscape } from '../../ui/useIsLandscape';
+import { useIsLandscape } from '../../ui/windowSizeHooks';
 
 const SIDE_DOCK_WIDTH = { fraction: 0.42, min: 296, max: 400 };
 /** The least dock width and screen height, at the normal font size, for the large figures and buttons. */

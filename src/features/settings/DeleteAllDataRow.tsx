@@ -43,7 +43,12 @@ export function DeleteAllDataRow(): ReactElement {
         onPress={() => void confirmAndDelete().catch(showFailure)}
       />
       {/* Blocks the app, so that nothing is recorded into storage that is about to be wiped. */}
-      <Sheet isOpen={isDeleting} isDismissible={false} onClose={() => {}} title={translate('settings.deleteAll.working')}>
+      <Sheet
+        isOpen={isDeleting}
+        isDismissible={false}
+        onClose={() => {}}
+        title={translate('settings.deleteAll.working')}
+      >
         <LoadingPanel />
       </Sheet>
     </>

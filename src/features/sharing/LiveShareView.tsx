@@ -14,10 +14,9 @@ import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { useIsLandscape } from '../../ui/useIsLandscape';
+import { useIsLandscape, useIsShortWindow } from '../../ui/windowSizeHooks';
 import { CodeTiles } from './CodeTiles';
 import { ShareLayout } from './ShareLayout';
-import { useIsShortWindow } from './useIsShortWindow';
 import { useLiveShareActions } from './useLiveShareActions';
 
 export function LiveShareView({ trip, share }: { trip: Trip; share: LiveShare }): ReactElement {

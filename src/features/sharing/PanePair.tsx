@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../theme/metrics';
-import { useIsLandscape } from '../../ui/useIsLandscape';
+import { useIsLandscape } from '../../ui/windowSizeHooks';
 
 /** Two panes, stacked when upright and side by side in landscape. */
 export function PanePair({ first, second }: { first: ReactNode; second: ReactNode }): ReactElement {

@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { translate } from '../../i18n/translate';
 import type { Trip } from '../../lib/model/trip';
 import { ScreenLayout } from '../../ui/ScreenLayout';
-import { useIsLandscape } from '../../ui/useIsLandscape';
+import { useIsLandscape } from '../../ui/windowSizeHooks';
 import { TripSummaryCard } from '../trips/TripSummaryCard';
 import { IconNote } from './IconNote';
 import { PanePair } from './PanePair';

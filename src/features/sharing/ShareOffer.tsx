@@ -20,7 +20,7 @@ import { NoteStrip } from './NoteStrip';
 import { OfflineNotice } from './OfflineNotice';
 import { ShareLayout } from './ShareLayout';
 import { useIsOnline } from './useIsOnline';
-import { useIsShortWindow } from './useIsShortWindow';
+import { useIsShortWindow } from '../../ui/windowSizeHooks';
 
 const NOTE_KINDS: MediaNote['kind'][] = ['photo', 'video', 'audio', 'text'];
 

@@ -19,7 +19,7 @@ import { CodeTiles } from './CodeTiles';
 import { describeTransferError } from './describeShareError';
 import { ShareLayout } from './ShareLayout';
 import { TransferProgress } from './TransferProgress';
-import { useIsShortWindow } from './useIsShortWindow';
+import { useIsShortWindow } from '../../ui/windowSizeHooks';
 
 /** A retry cannot succeed until the trip changes. */
 function isOverLimit(error: unknown): boolean {

@@ -8,7 +8,7 @@ import { HULL_PATH } from '../../map/MapSymbols';
 import { useTheme } from '../../theme/theme';
 import { Button } from '../../ui/Button';
 import { StatusPanel } from '../../ui/StatusPanel';
-import { useIsLandscape } from '../../ui/useIsLandscape';
+import { useIsLandscape } from '../../ui/windowSizeHooks';
 
 function RouteIllustration(): ReactElement {
   const { colors } = useTheme();

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Insets } from '../../map/camera';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACE } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
-import { useIsLandscape } from '../../ui/useIsLandscape';
+import { useIsLandscape } from '../../ui/windowSizeHooks';
 
 interface TripDetailLayoutProps {
   renderMap: (insets: Insets) => ReactElement;

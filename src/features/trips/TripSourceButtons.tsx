@@ -7,7 +7,7 @@ import { SPACE } from '../../theme/metrics';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { IconButton } from '../../ui/IconButton';
-import { useIsNarrow } from '../../ui/useIsNarrow';
+import { useIsNarrow } from '../../ui/windowSizeHooks';
 
 /** Receive and Import. In a narrow header they show only their icons. */
 export function TripSourceButtons({ placement }: { placement: 'header' | 'content' }): ReactElement {

@@ -9,7 +9,7 @@ import { SPACE } from '../../theme/metrics';
 import type { FigureVariant } from '../../theme/textStyles';
 import { Card, Divider } from '../../ui/Card';
 import { Figure } from '../../ui/Figure';
-import { useIsNarrow } from '../../ui/useIsNarrow';
+import { useIsNarrow } from '../../ui/windowSizeHooks';
 
 type StatisticName = 'distance' | 'duration' | 'maxSpeed' | 'avgSpeed' | 'movingTime' | 'maxAccel';
 

@@ -9,7 +9,7 @@ import { SPACE } from '../../theme/metrics';
 import { AppText } from '../../ui/AppText';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
-import { useIsNarrow } from '../../ui/useIsNarrow';
+import { useIsNarrow } from '../../ui/windowSizeHooks';
 import { RouteThumbnail } from './RouteThumbnail';
 import { TripFigures } from './TripFigures';
 import { describeTripDate } from './tripText';

@@ -10,7 +10,7 @@ import { AppText } from '../../ui/AppText';
 import { Icon, type IconName } from '../../ui/Icon';
 import { PressableSurface } from '../../ui/PressableSurface';
 import { HoldSurface, type HoldHandlers } from './HoldSurface';
-import { useIsTextCrowded } from './useIsTextCrowded';
+import { useIsTextCrowded } from '../../ui/windowSizeHooks';
 
 interface AttachmentTilesProps {
   access: AccessState;

@@ -4,7 +4,7 @@ import { translate } from '../../i18n/translate';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { SectionHeading } from '../../ui/SectionHeading';
-import { useIsTextCrowded } from './useIsTextCrowded';
+import { useIsTextCrowded } from '../../ui/windowSizeHooks';
 
 interface NotesHeadingProps {
   count: number;

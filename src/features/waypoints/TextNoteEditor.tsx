@@ -10,7 +10,7 @@ import { SPACE } from '../../theme/metrics';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { TextField } from '../../ui/TextField';
-import { useIsLandscape } from '../../ui/useIsLandscape';
+import { useIsLandscape } from '../../ui/windowSizeHooks';
 import { useAutosavedText } from './useAutosavedText';
 
 interface TextNoteEditorProps {

@@ -13,7 +13,7 @@ import { AppText } from '../../ui/AppText';
 import { Badge } from '../../ui/Badge';
 import { Icon, type IconName } from '../../ui/Icon';
 import { PressableSurface } from '../../ui/PressableSurface';
-import { useIsLandscape } from '../../ui/useIsLandscape';
+import { useIsLandscape } from '../../ui/windowSizeHooks';
 import { Waveform } from '../media/Waveform';
 import { HoldSurface } from './HoldSurface';
 import type { VoiceMemoControl, VoicePanelMode } from './useVoiceMemoControl';

@@ -13,7 +13,7 @@ import { SPACE } from '../../theme/metrics';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/TextField';
-import { useIsLandscape } from '../../ui/useIsLandscape';
+import { useIsLandscape } from '../../ui/windowSizeHooks';
 import { AccessNotice } from './AccessNotice';
 import { AttachmentTiles } from './AttachmentTiles';
 import { NoteList } from './NoteList';

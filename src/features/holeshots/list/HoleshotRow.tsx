@@ -16,7 +16,7 @@ import { Figure } from '../../../ui/Figure';
 import { Icon } from '../../../ui/Icon';
 import { PressableSurface } from '../../../ui/PressableSurface';
 import { SwipeToDelete } from '../../../ui/SwipeToDelete';
-import { useIsNarrow } from '../../../ui/useIsNarrow';
+import { useIsNarrow } from '../../../ui/windowSizeHooks';
 import { describeRunTime, formatRunTime, formatSpeedRange, summarizeHoleshot } from '../holeshotText';
 import { useRemoveHoleshot } from '../useRemoveHoleshot';
 import { Sparkline } from './Sparkline';

@@ -9,7 +9,7 @@ import { SPACE } from '../../../theme/metrics';
 import { Button } from '../../../ui/Button';
 import { ScreenLayout } from '../../../ui/ScreenLayout';
 import { TextField } from '../../../ui/TextField';
-import { useIsLandscape } from '../../../ui/useIsLandscape';
+import { useIsLandscape } from '../../../ui/windowSizeHooks';
 import { useRemoveHoleshot } from '../useRemoveHoleshot';
 import { FormScrollView } from './FormScrollView';
 import { NotesField } from './NotesField';

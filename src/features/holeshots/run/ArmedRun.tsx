@@ -8,7 +8,7 @@ import { translate } from '../../../i18n/translate';
 import { selectDialScaleMps } from '../../../lib/holeshot/target';
 import { SPACE } from '../../../theme/metrics';
 import { ScreenLayout } from '../../../ui/ScreenLayout';
-import { useIsLandscape } from '../../../ui/useIsLandscape';
+import { useIsLandscape } from '../../../ui/windowSizeHooks';
 import { GpsBadge } from '../../gauges/GpsBadge';
 import { SpeedDial } from '../../gauges/SpeedDial';
 import { useLiveSensors } from '../../gauges/useLiveSensors';
