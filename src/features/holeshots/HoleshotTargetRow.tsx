@@ -57,6 +57,6 @@ export function HoleshotTargetRow(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-  value: { minWidth: 68 },
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+  value: { minWidth: 64, paddingHorizontal: SPACE.xs },
 });
