@@ -97,7 +97,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
-    minHeight: CONTROL_HEIGHT.mainAction,
+    minHeight: CONTROL_HEIGHT.button,
     paddingVertical: SPACE.sm,
   },
   wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },

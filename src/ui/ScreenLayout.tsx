@@ -30,11 +30,14 @@ export function ScreenLayout(props: ScreenLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const columnStyle = !isFullWidth && styles.column;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  // Without a footer the content scrolls under the home indicator, and ends clear of it.
+  const contentInset = isScrollable && !footer ? bottomInset : 0;
   const safeAreaStyle = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: isAboveTabBar ? 0 : insets.bottom,
+    paddingBottom: bottomInset - contentInset,
   };
 
   // Android draws edge to edge and no longer resizes the window, so both platforms pad for the keyboard.
@@ -56,7 +59,7 @@ export function ScreenLayout(props: ScreenLayoutProps): ReactElement {
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, columnStyle]}
+            contentContainerStyle={[styles.content, columnStyle, { paddingBottom: SPACE.md + contentInset }]}
           >
             {children}
           </ScrollView>
@@ -81,6 +84,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
   },
-  content: { flexGrow: 1, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md, gap: SPACE.md },
+  content: { flexGrow: 1, paddingHorizontal: SPACE.lg, gap: SPACE.md },
   footer: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: SPACE.md, gap: SPACE.sm },
 }));
