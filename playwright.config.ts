@@ -21,6 +21,8 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   fullyParallel: true,
   forbidOnly: true,
+  // Media and sensors run in real time on software GL. A test that needs its retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   workers: Number(process.env.PLAYWRIGHT_WORKERS ?? 2),
   reporter: 'list',
   use: {

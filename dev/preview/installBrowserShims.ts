@@ -29,11 +29,9 @@ export function installBrowserShims(): void {
 
   const style = document.createElement('style');
   // A phone draws no focus ring in a field and no scroll bar, and a long press selects no text.
-  // Nor can it scroll the clipped views around a sheet's scroll view, as a browser does to reveal a focused control.
   style.textContent = `
     input:focus, textarea:focus { outline: none; }
     #root * { scrollbar-width: none; }
-    #root { user-select: none; }
-    #root div:has(> div > div [role=dialog]) { overflow: clip; }`;
+    #root { user-select: none; }`;
   document.head.append(style);
 }

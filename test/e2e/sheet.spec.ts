@@ -16,7 +16,7 @@ test('a sheet that is cancelled while it opens can be opened again', async ({ pa
 });
 
 test('a tap on the backdrop closes a sheet', async ({ page }) => {
-  await page.getByRole('button', { name: 'Cancel' }).hover();
-  await page.mouse.click(195, 60);
+  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 1 });
+  await page.getByLabel('Bottom sheet backdrop').click({ position: { x: 195, y: 60 } });
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
