@@ -16,6 +16,7 @@ export interface CollectionContent<Value> {
 export interface Collection<Value> {
   getKey(id: string): string;
   listIds(): string[];
+  hasId(id: string): boolean;
   read(id: string): Promise<ReadResult<Value>>;
   /** Reads `ids` in order, or the whole collection. Missing records are left out. */
   readMany(ids?: readonly string[]): Promise<CollectionContent<Value>>;
@@ -55,6 +56,7 @@ export function createCollection<Value>(
   return {
     getKey,
     listIds: () => database.listIds(name),
+    hasId: (id) => database.hasKey(getKey(id)),
     async read(id) {
       const [text = null] = await database.read([getKey(id)]);
       return decodeRecord(text, schema);

@@ -6,6 +6,8 @@ export interface Database {
   open(): Promise<void>;
   /** May include the id of a record whose write was rejected. */
   listIds(collectionName: string): string[];
+  /** May be true for a record whose write was rejected. */
+  hasKey(key: string): boolean;
   listKeys(prefix: string): string[];
   read(keys: readonly string[]): Promise<(string | null)[]>;
   write(entries: readonly [key: string, value: string][]): Promise<void>;
@@ -35,6 +37,7 @@ export function createDatabase(keyValueStore: KeyValueStore): Database {
     },
     listIds: (collectionName) =>
       Array.from(keysByCollection.get(collectionName) ?? [], (key) => key.slice(collectionName.length + 1)),
+    hasKey: (key) => keysByCollection.get(splitKey(key)[0])?.has(key) ?? false,
     listKeys(prefix) {
       const [parentName] = splitKey(prefix);
       return [...keysByCollection]

@@ -58,7 +58,7 @@ export function createHoleshotRepository(
   });
 
   return {
-    hasId: (holeshotId) => records.listIds().includes(holeshotId),
+    hasId: records.hasId,
     readRecords: () => records.readMany(),
     async readSamples(holeshotId) {
       const result = await sampleRecords.read(holeshotId);

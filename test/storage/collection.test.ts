@@ -58,3 +58,13 @@ test.each([
   });
   expect(database.listKeys(prefix).sort()).toEqual(expectedKeys);
 });
+
+test.each([
+  ['a', true],
+  ['removed', false],
+  ['unknown', false],
+])('hasId of %s is %s', async (id, expected) => {
+  const { collection } = await openCollection({ 'counts/a': '', 'counts/removed': '' });
+  await collection.remove('removed');
+  expect(collection.hasId(id)).toBe(expected);
+});

@@ -24,7 +24,7 @@ export async function isTripIdInUse(
   tripId: string,
 ): Promise<boolean> {
   return (
-    getTripCollection(database).listIds().includes(tripId) ||
+    getTripCollection(database).hasId(tripId) ||
     database.listKeys(getTripKeyPrefix(tripId)).length > 0 ||
     (await services.files.listFiles(getTripMediaDirectory(tripId))).length > 0
   );

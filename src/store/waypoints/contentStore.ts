@@ -58,7 +58,7 @@ export function createContentStore({
 
   /** Trips are deleted on another queue, which misses what an edit writes after the deletion began. */
   async function removeIfTripDeleted(tripId: string): Promise<void> {
-    if (getTripCollection(database).listIds().includes(tripId)) return;
+    if (getTripCollection(database).hasId(tripId)) return;
     await pendingOperations.deleteGroup(getTripRecordGroup(database, tripId));
   }
 
