@@ -2,7 +2,7 @@ import { ascending, range } from 'd3-array';
 import * as z from 'zod';
 
 import { nonNegativeSchema } from '../lib/model/fields';
-import type { TrackPoint } from '../lib/model/trackPoint';
+import { offsetSegmentIndexes, type TrackPoint } from '../lib/model/trackPoint';
 import { decodePoints, encodePoints, type EncodedPoints } from '../lib/track/chunkCodec';
 import { EMPTY_TOTALS, type TrackTotals } from '../lib/track/trackStatistics';
 import { createCollection, type Collection } from './collection';
@@ -73,7 +73,7 @@ async function readChunks(chunks: Collection<ChunkRecord>, ids: string[]): Promi
 
 /**
  * Passes the track to `consumeBatch` in order, a few thousand points at a time, so that memory stays bounded.
- * An unreadable chunk ends its batch, so the points of one batch have no gap.
+ * Each unreadable chunk adds 1 to the segmentIndex of all later points, so that no line crosses the gap.
  */
 export async function readTrackInBatches(
   database: Database,
@@ -82,31 +82,28 @@ export async function readTrackInBatches(
 ): Promise<void> {
   const chunks = getChunkCollection(database, tripId);
   const ids = listChunkIndexes(chunks).map(String);
+  let segmentOffset = 0;
   for (const startIndex of range(0, ids.length, CHUNKS_PER_BATCH)) {
-    let points: TrackPoint[] = [];
-    for (const chunkPoints of await readChunks(
-      chunks,
-      ids.slice(startIndex, startIndex + CHUNKS_PER_BATCH),
-    )) {
-      if (chunkPoints) {
-        points.push(...chunkPoints);
+    const batch: TrackContent = { points: [], unreadableChunkCount: 0 };
+    for (const points of await readChunks(chunks, ids.slice(startIndex, startIndex + CHUNKS_PER_BATCH))) {
+      if (points) {
+        batch.points.push(...offsetSegmentIndexes(points, segmentOffset));
       } else {
-        await consumeBatch({ points, unreadableChunkCount: 1 });
-        points = [];
+        batch.unreadableChunkCount++;
+        segmentOffset++;
       }
     }
-    await consumeBatch({ points, unreadableChunkCount: 0 });
+    await consumeBatch(batch);
   }
 }
 
 export async function readTrackPoints(database: Database, tripId: string): Promise<TrackContent> {
-  const pointLists: TrackPoint[][] = [];
-  let unreadableChunkCount = 0;
+  const content: TrackContent = { points: [], unreadableChunkCount: 0 };
   await readTrackInBatches(database, tripId, (batch) => {
-    pointLists.push(batch.points);
-    unreadableChunkCount += batch.unreadableChunkCount;
+    content.points.push(...batch.points);
+    content.unreadableChunkCount += batch.unreadableChunkCount;
   });
-  return { points: pointLists.flat(), unreadableChunkCount };
+  return content;
 }
 
 function getNextChunkIndex(chunks: Collection<ChunkRecord>): number {

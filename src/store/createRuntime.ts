@@ -44,7 +44,7 @@ export function createRuntime(services: Services): Runtime {
     await pendingOperations.settleAll();
     await services.files.remove(TEMPORARY_DIRECTORY).catch(logError);
     await Promise.all([settings, trips].map((store) => store.hydrate()));
-    await Promise.all([motion, gps, overviews, recording, playback].map((module) => module.hydrate()));
+    await Promise.all([motion, gps, recording, playback].map((module) => module.hydrate()));
     await Promise.all([waypoints, holeshots, packages, sharing].map((module) => module.hydrate()));
   }
 

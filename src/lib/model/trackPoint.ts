@@ -13,3 +13,8 @@ export interface TrackPoint {
   /** Positive with the bow up. Null while the motion sensor is silent. */
   pitchDeg: number | null;
 }
+
+export function offsetSegmentIndexes(points: TrackPoint[], offset: number): TrackPoint[] {
+  if (offset === 0) return points;
+  return points.map((point) => ({ ...point, segmentIndex: point.segmentIndex + offset }));
+}

@@ -21,8 +21,6 @@ export interface TripOverview {
 interface RouteBuilder {
   /** Takes the next points of the track, at most a few thousand at a time. */
   addPoints(points: readonly RoutePoint[]): void;
-  /** No line joins the points that follow to those before. */
-  startSegment(): void;
   buildRoute(): RoutePoint[];
 }
 
@@ -30,22 +28,14 @@ interface RouteBuilder {
 export function createRouteBuilder(): RouteBuilder {
   let candidates: readonly RoutePoint[] = [];
   let downsamplingFactor = 1;
-  let segmentOffset = 0;
 
   return {
     addPoints(points) {
-      const shiftedPoints =
-        segmentOffset === 0
-          ? points
-          : points.map((point) => ({ ...point, segmentIndex: point.segmentIndex + segmentOffset }));
-      candidates = candidates.concat(downsampleRoute(applySpeedMedian(shiftedPoints), downsamplingFactor));
+      candidates = candidates.concat(downsampleRoute(applySpeedMedian(points), downsamplingFactor));
       if (candidates.length > MAX_CANDIDATE_COUNT) {
         candidates = downsampleRoute(candidates, 2);
         downsamplingFactor *= 2;
       }
-    },
-    startSegment() {
-      segmentOffset++;
     },
     buildRoute: () => simplifyRoute(candidates, MAX_ROUTE_POINT_COUNT),
   };

@@ -27,7 +27,6 @@ interface OverviewDependencies extends StoreContext {
 }
 
 export interface OverviewModule {
-  hydrate(): Promise<void>;
   /** Stores the overview of a whole track. The trip's record need not exist yet. */
   writeOverview(tripId: string, points: readonly RoutePoint[]): Promise<void>;
   /** Rebuilds a missing or unreadable overview from the track. Rejects when a read fails. */
@@ -50,9 +49,7 @@ export function createOverviewModule({ database, trips }: OverviewDependencies):
 
   /** A deletion removes the trip's key first, and updates the trip store only when it has finished. */
   function isTripSaved(tripId: string): boolean {
-    return (
-      trips.findTrip(tripId)?.status === 'saved' && getTripCollection(database).listIds().includes(tripId)
-    );
+    return trips.findTrip(tripId)?.status === 'saved' && getTripCollection(database).hasId(tripId);
   }
 
   async function rebuildRecord(tripId: string, recordId: OverviewRecordId): Promise<OverviewRecord> {
@@ -65,7 +62,6 @@ export function createOverviewModule({ database, trips }: OverviewDependencies):
     let unreadableChunkCount = 0;
     await readTrackInBatches(database, tripId, async (batch) => {
       builder.addPoints(batch.points);
-      if (batch.unreadableChunkCount > 0) builder.startSegment();
       unreadableChunkCount += batch.unreadableChunkCount;
       await awaitCheckpoint();
     });
@@ -84,8 +80,6 @@ export function createOverviewModule({ database, trips }: OverviewDependencies):
   }
 
   return {
-    // Overviews are read on demand and nothing is cached.
-    hydrate: async () => {},
     async writeOverview(tripId, points) {
       const builder = createRouteBuilder();
       const awaitCheckpoint = createCheckpoint();

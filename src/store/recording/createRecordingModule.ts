@@ -3,7 +3,6 @@ import { createStore } from 'zustand/vanilla';
 
 import { logError } from '../../lib/async/logError';
 import { toIsoDateTime } from '../../lib/model/fields';
-import { findNearestPlaceName } from '../../lib/places/nearestPlace';
 import { createDefaultTripName } from '../../lib/places/tripName';
 import type { FilteredFix } from '../../lib/track/fixFilter';
 import { createLiveRoute, EMPTY_LIVE_ROUTE, extendLiveRoute } from '../../lib/track/liveRoute';
@@ -129,12 +128,6 @@ export function createRecordingModule(dependencies: RecordingDependencies): Reco
     publishStatus(track, 'interrupted', EMPTY_LIVE_ROUTE);
   }
 
-  async function findStartPlaceName(openTrack: OpenTrack): Promise<string | null> {
-    const firstPoint = openTrack.getFirstPoint();
-    const placeList = firstPoint && (await services.mapAssets.readPlaceList().catch(logError));
-    return firstPoint && placeList ? findNearestPlaceName(placeList, firstPoint) : null;
-  }
-
   async function startTrip(): Promise<string> {
     if (track) throw new RecordingError('tripOpen');
     await inputs.start();
@@ -158,7 +151,7 @@ export function createRecordingModule(dependencies: RecordingDependencies): Reco
 
   async function writeOverview(openTrack: OpenTrack): Promise<void> {
     const { points, unreadableChunkCount } = await openTrack.readContent();
-    // A rebuild leaves a gap at each unreadable chunk, which `points` no longer shows.
+    // Otherwise it is left to the rebuild, which also stores unreadableChunkCount.
     if (unreadableChunkCount === 0) await overviews.writeOverview(openTrack.tripId, points);
   }
 
@@ -186,7 +179,7 @@ export function createRecordingModule(dependencies: RecordingDependencies): Reco
       name: name.trim(),
       status: 'saved',
       endedAt: toIsoDateTime(openTrack.getEndTimeMs()),
-      startPlaceName: await findStartPlaceName(openTrack),
+      startPlaceName: await openTrack.findStartPlaceName(),
     });
     await recoverOpenTrip().catch(logError);
     return tripId;
@@ -230,7 +223,7 @@ export function createRecordingModule(dependencies: RecordingDependencies): Reco
       const trip = trips.findTrip(openTrack.tripId);
       if (!trip) throw new RecordingError('noTrip');
       return createDefaultTripName(
-        { ...trip, startPlaceName: await findStartPlaceName(openTrack) },
+        { ...trip, startPlaceName: await openTrack.findStartPlaceName() },
         formatDate,
       );
     },

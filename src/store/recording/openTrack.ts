@@ -1,5 +1,7 @@
-import type { TrackPoint } from '../../lib/model/trackPoint';
+import { logError } from '../../lib/async/logError';
+import { offsetSegmentIndexes, type TrackPoint } from '../../lib/model/trackPoint';
 import type { Attitude } from '../../lib/motion/attitude';
+import { findNearestPlaceName } from '../../lib/places/nearestPlace';
 import { CLOCK_TOLERANCE_MS } from '../../lib/track/fixClock';
 import type { FilteredFix } from '../../lib/track/fixFilter';
 import {
@@ -24,6 +26,8 @@ export interface OpenTrack {
   appendFix(fix: FilteredFix, attitude: Attitude | null): TrackPoint | null;
   getCurrentTotals(): TrackTotals;
   getFirstPoint(): TrackPoint | null;
+  /** Returns null before the first point, far from any place, and when the place list cannot be read. */
+  findStartPlaceName(): Promise<string | null>;
   /** The latest of the last point and the last segment boundary. */
   getEndTimeMs(): number;
   /** Equal to `clockTimeMs` unless the clock was set back during the trip, whose times only increase. */
@@ -34,7 +38,7 @@ export interface OpenTrack {
 }
 
 export function createOpenTrack(
-  { database, services: { clock } }: StoreContext,
+  { database, services: { clock, mapAssets } }: StoreContext,
   tripId: string,
   checkpoint: TrackCheckpoint,
 ): OpenTrack {
@@ -46,6 +50,8 @@ export function createOpenTrack(
   let endTimeMs = lastPoint?.timestampMs ?? -Infinity;
   let clockCorrectionMs = 0;
   let isSegmentEmpty = true;
+  /** Undefined until the place list has been searched. */
+  let startPlaceName: string | null | undefined;
 
   function toTripTimeMs(clockTimeMs: number): number {
     const rewindMs = endTimeMs - (clock.getTimeMs() + clockCorrectionMs);
@@ -107,6 +113,13 @@ export function createOpenTrack(
     },
     getCurrentTotals: () => getTotalsAt(toTripTimeMs(clock.getTimeMs())),
     getFirstPoint: () => firstPoint,
+    async findStartPlaceName() {
+      if (firstPoint && startPlaceName === undefined) {
+        const placeList = await mapAssets.readPlaceList().catch(logError);
+        if (placeList) startPlaceName = findNearestPlaceName(placeList, firstPoint);
+      }
+      return startPlaceName ?? null;
+    },
     getEndTimeMs: () => endTimeMs,
     toTripTimeMs,
     flush: writer.flush,
@@ -116,7 +129,9 @@ export function createOpenTrack(
       const unstoredPoints = writer
         .listBufferedPoints()
         .filter(({ timestampMs }) => timestampMs > storedEndMs);
-      return { points: points.concat(unstoredPoints), unreadableChunkCount };
+      // Restores the stored segmentIndex after the last gap, which the points to come continue from.
+      const storedPoints = offsetSegmentIndexes(points, -unreadableChunkCount);
+      return { points: storedPoints.concat(unstoredPoints), unreadableChunkCount };
     },
   };
 }

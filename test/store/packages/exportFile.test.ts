@@ -103,6 +103,14 @@ test('a damaged chunk of the track is counted', async () => {
   expect((await exportTrip(app, subject.id)).unreadableRecordCount).toBe(1);
 });
 
+test('a damaged chunk of the track ends its segment', async () => {
+  const { app, subject } = await launchWithTrip(buildTripSeed({}, 300));
+  app.services.disk.valuesByKey.set(`trips/${subject.id}/track/1`, '{');
+  const { file } = await exportTrip(app, subject.id);
+  const { points } = JSON.parse(readManifestText(await app.services.files.readBytes(file.uri as FilePath)));
+  expect(points[120].segmentIndex).toBeGreaterThan(points[119].segmentIndex);
+});
+
 test('a damaged note is counted', async () => {
   const seed = buildTripSeed();
   const { app, subject } = await launchWithTrip(seed);

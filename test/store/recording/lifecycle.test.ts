@@ -162,6 +162,14 @@ describe('saving', () => {
     await expect(runtime.recording.saveTrip('None')).rejects.toMatchObject({ code: 'noTrip' });
   });
 
+  test('reuses the place of the suggested name', async () => {
+    const app = await launchRecordingApp();
+    const readPlaceList = jest.spyOn(app.services.mapAssets, 'readPlaceList');
+    await driveBoat(app, { count: 2 });
+    await app.runtime.recording.saveTrip(await app.runtime.recording.suggestTripName());
+    expect(readPlaceList).toHaveBeenCalledTimes(1);
+  });
+
   test('suggests the date alone when the place list cannot be read', async () => {
     const app = await launchRecordingApp();
     jest.spyOn(console, 'warn').mockImplementationOnce(() => {});

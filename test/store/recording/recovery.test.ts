@@ -1,4 +1,5 @@
 import { relaunchHeadlessApp } from '../../../dev/standIns/headlessApp';
+import { splitSegments } from '../../../src/lib/overview/routePoint';
 import { driveBoat, settlePromises } from '../../support/fixes';
 import {
   launchRecordingApp,
@@ -68,6 +69,16 @@ describe('after a kill', () => {
     await driveBoat(app, { count: 10 });
     expect((await saveAndReadTrip(app)).points).toHaveLength(130);
     expect(app.services.disk.valuesByKey.get(key)).toBe('damaged');
+  });
+
+  test('the resumed route has a gap at an unreadable chunk and one at the kill', async () => {
+    const killed = await recordFixCount(301);
+    killed.services.disk.valuesByKey.set(`trips/${killed.tripId}/track/1`, 'damaged');
+    const app = await relaunchHeadlessApp(killed);
+    await app.runtime.recording.resumeTrip();
+    await driveBoat(app, { count: 10 });
+    const { history, tail } = app.runtime.recording.state.getState().route;
+    expect(splitSegments([...history, ...tail])).toHaveLength(3);
   });
 });
 
