@@ -17,7 +17,6 @@ const TRANSFORMED_PACKAGES = [
   'make-plural',
   'p-limit',
   'yocto-queue',
-  'filenamify',
   'react-error-boundary',
   'fast-xml-builder',
   'simplify-js',

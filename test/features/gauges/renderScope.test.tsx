@@ -2,22 +2,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { emitMotion } from '../../support/motionSamples';
 import { launchNativeApp, renderApp } from '../../support/renderApp';
-
-type Instance = typeof screen.UNSAFE_root;
-
-/** A component that renders gives its children new props, so this returns the topmost components that did. */
-function listRenderedComponents(runAction: () => void): string[] {
-  const previousProps = new Map(
-    screen.UNSAFE_root.findAll(() => true).map((node: Instance) => [node, node.props]),
-  );
-  act(runAction);
-  const findRendered = (node: Instance): string[] =>
-    node.children.flatMap((child: Instance | string) => {
-      if (typeof child === 'string') return [];
-      return previousProps.get(child) === child.props ? findRendered(child) : [node.type.name];
-    });
-  return findRendered(screen.UNSAFE_root);
-}
+import { listRenderedComponents } from '../../support/renderedComponents';
 
 async function openDashboard() {
   const app = await launchNativeApp();
