@@ -2,7 +2,7 @@ import { least, sort } from 'd3-array';
 
 import { toIsoDateTime } from '../../src/lib/model/fields';
 import { getTripMediaDirectory, type FilePath } from '../../src/lib/model/filePath';
-import type { MediaNote } from '../../src/lib/model/mediaNote';
+import { EMPTY_NOTE_CONTENT, type MediaNote } from '../../src/lib/model/mediaNote';
 import type { TrackPoint } from '../../src/lib/model/trackPoint';
 import { computeDistanceAtTimeM } from '../../src/lib/track/trackStatistics';
 import type { WaypointPosition } from '../../src/lib/waypoints/waypointEntry';
@@ -18,16 +18,7 @@ import {
   type SampleWaypoint,
 } from './sampleWaypoints';
 
-const EMPTY_CONTENT = {
-  filePath: null,
-  thumbnailPath: null,
-  text: null,
-  durationS: null,
-  waveform: null,
-  sizeBytes: 0,
-};
-
-type NoteContent = Partial<Pick<MediaNote, keyof typeof EMPTY_CONTENT>>;
+type NoteContent = Partial<Pick<MediaNote, keyof typeof EMPTY_NOTE_CONTENT>>;
 
 async function writeNoteFiles(
   files: MemoryFileStore,
@@ -97,7 +88,7 @@ async function installTripNotes(
       notes.map(async (sample, noteOrder) => {
         const id = getSampleNoteId(tripId, noteIndex++);
         await getNoteCollection(database, tripId).write(id, {
-          ...EMPTY_CONTENT,
+          ...EMPTY_NOTE_CONTENT,
           ...(await writeNoteFiles(files, `${getTripMediaDirectory(tripId)}/${id}`, sample)),
           id,
           waypointId,

@@ -29,21 +29,18 @@ function useAutomaticFullScale(speed: number, unit: SpeedUnit): number {
 }
 
 interface SpeedDialProps {
-  /** Shown instead of the live GPS speed. */
-  speedMps?: number;
   /** By default the scale suits the unit, and doubles for a speed beyond it. */
   fullScaleMps?: number;
   /** Sizes the box in which the dial is centred. */
   style?: StyleProp<ViewStyle>;
 }
 
-export function SpeedDial({ speedMps: givenSpeedMps, fullScaleMps, style }: SpeedDialProps): ReactElement {
+export function SpeedDial({ fullScaleMps, style }: SpeedDialProps): ReactElement {
   const unit = useSetting('units');
-  const liveSpeedMps = useLiveReading((reading) => reading.speedMps);
+  const speedMps = useLiveReading((reading) => reading.speedMps);
   const hasHadFix = useHasHadFix();
   const [box, onLayout] = useLayoutSize();
 
-  const speedMps = givenSpeedMps ?? liveSpeedMps;
   const speed = speedMps === null ? null : convertSpeedFromMps(speedMps, unit);
   const automaticFullScale = useAutomaticFullScale(speed ?? 0, unit);
   const fullScale = fullScaleMps === undefined ? automaticFullScale : convertSpeedFromMps(fullScaleMps, unit);

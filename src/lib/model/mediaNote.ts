@@ -24,3 +24,13 @@ export const mediaNoteSchema = z.object({
 });
 
 export type MediaNote = z.infer<typeof mediaNoteSchema>;
+
+/** The fields that only some kinds of note have. */
+export const EMPTY_NOTE_CONTENT = {
+  filePath: null,
+  thumbnailPath: null,
+  text: null,
+  durationS: null,
+  waveform: null,
+  sizeBytes: 0,
+};

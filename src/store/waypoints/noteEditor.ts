@@ -1,6 +1,6 @@
 import { logError } from '../../lib/async/logError';
 import { toIsoDateTime } from '../../lib/model/fields';
-import type { MediaNote } from '../../lib/model/mediaNote';
+import { EMPTY_NOTE_CONTENT, type MediaNote } from '../../lib/model/mediaNote';
 import { moveItem, raiseOrders, type MoveDirection } from '../../lib/waypoints/ordering';
 import type { TextDraft } from '../../lib/waypoints/textDraft';
 import { getNoteCollection } from '../../storage/tripRecords';
@@ -51,11 +51,7 @@ export function createNoteEditor(
       waypointId,
       kind: 'text',
       order: getNextNoteOrder(content, waypointId),
-      filePath: null,
-      thumbnailPath: null,
-      durationS: null,
-      waveform: null,
-      sizeBytes: 0,
+      ...EMPTY_NOTE_CONTENT,
       createdAt: toIsoDateTime(services.clock.getTimeMs()),
       ...findNote(content, waypointId, id),
       text: text.trim(),
