@@ -29,9 +29,11 @@ export function installBrowserShims(): void {
 
   const style = document.createElement('style');
   // A phone draws no focus ring in a field and no scroll bar, and a long press selects no text.
+  // Nor does it scroll the clipped views around a sheet, as a browser does to reveal a focused control.
   style.textContent = `
     input:focus, textarea:focus { outline: none; }
     #root * { scrollbar-width: none; }
-    #root { user-select: none; }`;
+    #root { user-select: none; }
+    #root [style*='overflow: hidden']:has([role=dialog]) { overflow: clip !important; }`;
   document.head.append(style);
 }

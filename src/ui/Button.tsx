@@ -15,6 +15,9 @@ const VARIANTS = {
   link: { fill: null, outline: null, content: 'primary' },
 } satisfies Record<string, { fill: ColorRole | null; outline: ColorRole | null; content: ColorRole }>;
 
+/** Not faded, since the label of a disabled button can say what to do first. */
+const DISABLED_COLORS = { fill: 'border', outline: 'border', content: 'mutedText' } as const;
+
 const SIZES = {
   compact: { minHeight: CONTROL_HEIGHT.touchTarget, text: 'bodyStrong', iconSize: 20 },
   regular: { minHeight: CONTROL_HEIGHT.button, text: 'section', iconSize: 22 },
@@ -47,7 +50,7 @@ export function Button({
   ...props
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { fill, outline, content } = VARIANTS[variant];
+  const { fill, outline, content } = isDisabled && variant !== 'link' ? DISABLED_COLORS : VARIANTS[variant];
   const { minHeight, text, iconSize } = SIZES[size];
   const frameStyle = fill && [styles.frame, { backgroundColor: colors[fill], borderColor: colors[outline] }];
 
@@ -55,6 +58,7 @@ export function Button({
     <PressableSurface
       label={label}
       isDisabled={isDisabled || isBusy}
+      isFaded={isBusy || (isDisabled && variant === 'link')}
       aria-busy={isBusy}
       style={[styles.button, { minHeight }, frameStyle, style]}
       {...props}

@@ -100,7 +100,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: CONTROL_HEIGHT.button,
     paddingVertical: SPACE.sm,
   },
-  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  wrappingRow: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end' },
   rowContent: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   text: { flex: 1 },
   switchTrack: { width: 52, padding: 3, borderRadius: RADIUS.pill, backgroundColor: colors.outline },

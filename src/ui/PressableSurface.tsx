@@ -6,6 +6,8 @@ import { CONTROL_HEIGHT } from '../theme/metrics';
 interface PressableSurfaceProps extends Omit<PressableProps, 'style' | 'disabled'> {
   label: string;
   isDisabled?: boolean;
+  /** Defaults to `isDisabled`. */
+  isFaded?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -13,6 +15,7 @@ interface PressableSurfaceProps extends Omit<PressableProps, 'style' | 'disabled
 export function PressableSurface({
   label,
   isDisabled = false,
+  isFaded = isDisabled,
   style,
   ...props
 }: PressableSurfaceProps): ReactElement {
@@ -21,7 +24,7 @@ export function PressableSurface({
       role="button"
       aria-label={label}
       disabled={isDisabled}
-      style={({ pressed }) => [styles.base, style, pressed && styles.pressed, isDisabled && styles.disabled]}
+      style={({ pressed }) => [styles.base, style, pressed && styles.pressed, isFaded && styles.faded]}
       {...props}
     />
   );
@@ -30,5 +33,5 @@ export function PressableSurface({
 const styles = StyleSheet.create({
   base: { minHeight: CONTROL_HEIGHT.touchTarget, minWidth: CONTROL_HEIGHT.touchTarget },
   pressed: { opacity: 0.7 },
-  disabled: { opacity: 0.45 },
+  faded: { opacity: 0.45 },
 });

@@ -54,7 +54,7 @@ export function ScreenLayout(props: ScreenLayoutProps): ReactElement {
           >
             {title}
           </AppText>
-          {headerAction}
+          {headerAction ? <View style={styles.headerAction}>{headerAction}</View> : null}
         </View>
         {isScrollable ? (
           <ScrollView
@@ -84,6 +84,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
   },
+  headerAction: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   content: { flexGrow: 1, paddingHorizontal: SPACE.lg, gap: SPACE.md },
   footer: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: SPACE.md, gap: SPACE.sm },
 }));

@@ -14,8 +14,10 @@ import { createThemedStyles } from '../theme/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { useSheetPresentation } from './useSheetPresentation';
+import { useIsShortWindow } from './windowSizeHooks';
 
-const MAX_HEIGHT_FRACTION = 0.9;
+/** Of the height below the status bar. A short window has none to spare. */
+const MAX_HEIGHT_FRACTION = { regular: 0.9, short: 0.98 };
 
 export const InsideSheetContext = createContext(false);
 
@@ -48,6 +50,7 @@ export function Sheet({
   const presentationProps = useSheetPresentation(isOpen, onClose, onClosed);
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const maxHeightFraction = MAX_HEIGHT_FRACTION[useIsShortWindow() ? 'short' : 'regular'];
 
   useEffect(() => {
     if (!isOpen) return;
@@ -82,7 +85,7 @@ export function Sheet({
       enableContentPanningGesture={false}
       keyboardBlurBehavior="restore"
       topInset={insets.top}
-      maxDynamicContentSize={(height - insets.top) * MAX_HEIGHT_FRACTION}
+      maxDynamicContentSize={(height - insets.top) * maxHeightFraction}
       backdropComponent={renderBackdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
@@ -125,6 +128,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   handle: { width: 40, backgroundColor: colors.outline },
   content: { paddingHorizontal: SPACE.lg, gap: SPACE.md },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  titles: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.md },
+  titles: { flex: 1, alignSelf: 'center' },
 }));

@@ -77,7 +77,7 @@ test('a local photo is stored as a JPEG of at most 2,560 px', async ({ page }) =
   const dataUri = await page.evaluate(() =>
     Object.assign(document.createElement('canvas'), { width: 3000, height: 600 }).toDataURL('image/png'),
   );
-  await pressSheetButton(page, 'From library');
+  await pressSheetButton(page, 'From Library');
   await page.locator('[data-stand-in] input[type=file]').setInputFiles({
     name: 'panorama.png',
     mimeType: 'image/png',

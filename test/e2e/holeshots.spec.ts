@@ -53,7 +53,7 @@ test('three propellers are timed and compared', async ({ page }) => {
     await saveAs(page, name);
   }
   await pressButton(page, 'Compare');
-  await pressButton(page, 'Compare 3 runs');
+  await pressButton(page, 'Compare 3 Runs');
   await expect(page.getByTestId('holeshots.comparedRun')).toHaveText([
     /^21 pitchFastest/,
     /^19 pitch\+0\.7 s/,

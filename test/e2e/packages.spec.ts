@@ -31,9 +31,9 @@ function readNoteDigests(page: Page) {
 /** In the preview, the share sheet is a download. */
 async function exportAndDownload(page: Page) {
   await pressButton(page, 'Export');
-  await pressButton(page, 'Export file');
+  await pressButton(page, 'Export File');
   const download = page.waitForEvent('download');
-  await pressButton(page, 'Share file');
+  await pressButton(page, 'Share File');
   const path = await (await download).path();
   await pressButton(page, 'Done');
   return path;
@@ -41,7 +41,7 @@ async function exportAndDownload(page: Page) {
 
 async function importFile(page: Page, path: string) {
   const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose file');
+  await pressButton(page, 'Choose File');
   await (await fileChooser).setFiles(path);
 }
 
@@ -59,7 +59,7 @@ test('acceptance check 10: an exported holeshot returns with identical samples',
 
   await pressButton(page, 'Import');
   await importFile(page, path);
-  await pressButton(page, 'Open holeshot');
+  await pressButton(page, 'Open Holeshot');
   await expect(page.getByRole('heading', { name: HOLESHOT_NAME })).toBeVisible();
 
   await relaunchApp(page);
@@ -78,7 +78,7 @@ test('a trip moves to a fresh install with its notes and media', async ({ page }
 
   await openApp(page, { install: 'fresh', screen: 'ImportExport' });
   await importFile(page, path);
-  await pressButton(page, 'Open trip');
+  await pressButton(page, 'Open Trip');
 
   await expect(page.getByTestId('trip.distance')).toHaveText(distanceText, { useInnerText: true });
   expect(noteDigests).toHaveLength(7);

@@ -70,19 +70,19 @@ test('acceptance check 9: an unknown or expired code is not found and saves noth
   await expectCodeNotFound(page, '222222');
 });
 
-test('a code stops working after Stop sharing', async ({ page }) => {
+test('a code stops working after Stop Sharing', async ({ page }) => {
   await openApp(page, SENDER);
   const code = await createShareCode(page);
-  await pressButton(page, 'Stop sharing');
+  await pressButton(page, 'Stop Sharing');
   await page.getByTestId('confirmation.confirm').click();
-  await expect(page.getByRole('button', { name: 'Get share code' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Get Share Code' })).toBeVisible();
 
   await expectCodeNotFound(page, code);
 });
 
 test('Retry gives a code after the package store refused an upload', async ({ page }) => {
   await openApp(page, { ...SENDER, packageStore: 'refusing' });
-  await pressButton(page, 'Get share code');
+  await pressButton(page, 'Get Share Code');
   await expect(page.getByText('The server refused the transfer')).toBeVisible();
 
   await changeScenario(page, { packageStore: 'normal' });

@@ -30,7 +30,7 @@ test('without a mail account the screen says so', async () => {
 
 test('the address can be copied', async () => {
   const systemLog = await openFeedback();
-  await pressButton('Copy address');
+  await pressButton('Copy Address');
   expect(systemLog.copiedTexts).toEqual(['support@wakereel.example']);
 });
 

@@ -30,7 +30,7 @@ async function openExportSheet(app: HeadlessApp, seed = buildTripSeed()) {
 async function pickFile(app: HeadlessApp, bytes: Bytes) {
   app.services.packagePickerChoices.document = { name: 'Trip.ZIP', bytes };
   await renderApp(app, 'ImportExport');
-  await pressButton('Choose file');
+  await pressButton('Choose File');
 }
 
 /** Returns the function that lets the archiver's held calls continue. */
@@ -61,7 +61,7 @@ test('the screen says how to reach the files from a computer', async () => {
 describe('export', () => {
   test('the new file joins the list', async () => {
     await openExportSheet(await launchWithDirectory());
-    await pressButton('Export file');
+    await pressButton('Export File');
     await pressButton('Done');
     expect(await screen.findByRole('button', { name: `Import ${FILE_NAME}` })).toBeOnTheScreen();
   });
@@ -70,8 +70,8 @@ describe('export', () => {
     const app = await launchWithDirectory();
     await openExportSheet(app);
     await userEvent.press(screen.getByRole('radio', { name: 'GPX track' }));
-    await pressButton('Export file');
-    await pressButton('Share file');
+    await pressButton('Export File');
+    await pressButton('Share File');
     await waitFor(() =>
       expect(app.services.systemLog.sharedFiles).toEqual(['cache/temporary/outbox/2027-01-09 Rose Bay.gpx']),
     );
@@ -81,7 +81,7 @@ describe('export', () => {
     const app = await launchWithDirectory();
     const releaseArchiver = holdArchiver(app);
     await openExportSheet(app);
-    await pressButton('Export file');
+    await pressButton('Export File');
     await pressButton('Cancel');
     await screen.findByRole('radio', { name: 'GPX track' });
     await releaseArchiver();
@@ -93,13 +93,13 @@ describe('export', () => {
     const app = await launchWithDirectory();
     await openExportSheet(app);
     holdArchiver(app);
-    await pressButton('Export file');
+    await pressButton('Export File');
     expect([...app.services.systemLog.awakeTags].filter((tag) => tag.startsWith('package'))).toHaveLength(1);
   });
 
   test('a refusal names the limit', async () => {
     await openExportSheet(await launchWithDirectory(), buildTripSeed({ pointCount: 400_001 }));
-    await pressButton('Export file');
+    await pressButton('Export File');
     expect(
       await screen.findByText('A package holds up to 400,000 track points. Nothing was exported.'),
     ).toBeOnTheScreen();
@@ -109,10 +109,10 @@ describe('export', () => {
     const app = await launchWithDirectory();
     await openExportSheet(app);
     app.services.faults.setPlan(() => 'reject');
-    await pressButton('Export file');
+    await pressButton('Export File');
     await screen.findByText('The export did not finish');
     app.services.faults.setPlan(null);
-    await pressButton('Export file');
+    await pressButton('Export File');
     expect(await screen.findByText('Exported')).toBeOnTheScreen();
   });
 
@@ -136,7 +136,7 @@ describe('export', () => {
 
   test('on Android the first export asks for a directory', async () => {
     await openExportSheet(await launchNativeApp({ platform: 'android' }));
-    await pressButton('Choose folder and export');
+    await pressButton('Choose Folder and Export');
     await pressButton('Done');
     expect(await screen.findByText('In the folder Documents › Boat')).toBeOnTheScreen();
   });
@@ -146,8 +146,8 @@ describe('export', () => {
     await app.runtime.packages.chooseDirectory();
     await openExportSheet(app);
     app.services.exportDirectory.revokeAccess();
-    await pressButton('Export file');
-    await pressButton('Choose folder and export');
+    await pressButton('Export File');
+    await pressButton('Choose Folder and Export');
     expect(await screen.findByText('Exported')).toBeOnTheScreen();
   });
 });
@@ -155,7 +155,7 @@ describe('export', () => {
 describe('import', () => {
   test('an imported trip opens from the result', async () => {
     await pickFile(await launchWithDirectory(), (await exportSeed()).bytes);
-    await pressButton('Open trip');
+    await pressButton('Open Trip');
     expect(await screen.findByTestId('trip.distance')).toBeOnTheScreen();
   });
 

@@ -60,14 +60,14 @@ test('the rate limit says when to try again', async () => {
   expect(await screen.findByText('Try again in 40 minutes.')).toBeOnTheScreen();
 });
 
-test('a code entered offline waits for Find trip', async () => {
+test('a code entered offline waits for Find Trip', async () => {
   const { services, code } = await openReceiveScreen();
   act(() => services.networkConditions.setState({ network: 'offline' }));
   await enterCode(code);
   expect(screen.getByText('Needs a connection.')).toBeOnTheScreen();
 
   act(() => services.networkConditions.setState({ network: 'online' }));
-  await pressButton('Find trip');
+  await pressButton('Find Trip');
   expect(await screen.findByText('Trip found')).toBeOnTheScreen();
 });
 

@@ -59,7 +59,7 @@ describe('Delete All Data', () => {
 
   test('deletes the trips once confirmed', async () => {
     const tripState = await openConfirmation();
-    await pressButton('Delete everything');
+    await pressButton('Delete Everything');
     await screen.findByText('All data deleted.');
     expect(tripState.getState().trips).toEqual([]);
   });

@@ -22,7 +22,7 @@ async function openSharedTrip() {
 
 async function startSharing() {
   await screen.findByText(/to upload/);
-  await pressButton('Get share code');
+  await pressButton('Get Share Code');
 }
 
 const confirmSheet = async () => userEvent.press(await screen.findByTestId('confirmation.confirm'));
@@ -52,7 +52,7 @@ test('offline, it says so and sharing is disabled', async () => {
   await openScreen();
   await screen.findByText(/to upload/);
   expect(screen.getByText('Needs a connection.')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Get share code' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Get Share Code' })).toBeDisabled();
 });
 
 test('over 500 MB, it gives the reason and sharing is disabled', async () => {
@@ -60,7 +60,7 @@ test('over 500 MB, it gives the reason and sharing is disabled', async () => {
   jest.spyOn(sender.runtime.packages, 'estimateTripPackageSize').mockResolvedValue(612e6);
   await sender.openScreen();
   expect(await screen.findByText(/A shared trip can be up to 500 MB/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Get share code' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Get Share Code' })).toBeDisabled();
 });
 
 describe('a trip with too many points', () => {
@@ -133,9 +133,9 @@ test.each([
 });
 
 describe('with a live code', () => {
-  test('Send code shares a message from which Receive reads the code', async () => {
+  test('Send Code shares a message from which Receive reads the code', async () => {
     const { services, code } = await openSharedTrip();
-    await pressButton('Send code');
+    await pressButton('Send Code');
     expect(services.systemLog.sharedTexts.map(normalizeCodeInput)).toEqual([code]);
   });
 
@@ -154,7 +154,7 @@ describe('with a live code', () => {
   test('an edited trip gets a new code on request', async () => {
     const { runtime, tripId } = await openSharedTrip();
     await act(() => runtime.trips.renameTrip(tripId, 'Shark Island'));
-    await pressButton('Get new code');
+    await pressButton('Get New Code');
     await confirmSheet();
     await waitFor(() => {
       expect(findMemoryShare(runtime.trips.findTrip(tripId)?.sharedCode ?? '')?.preview.name).toBe(
@@ -163,17 +163,17 @@ describe('with a live code', () => {
     });
   });
 
-  test('Stop sharing returns to the offer', async () => {
+  test('Stop Sharing returns to the offer', async () => {
     await openSharedTrip();
-    await pressButton('Stop sharing');
+    await pressButton('Stop Sharing');
     await confirmSheet();
     expect(await screen.findByText(/to upload/)).toBeOnTheScreen();
   });
 
-  test('offline, Stop sharing says that the code still works', async () => {
+  test('offline, Stop Sharing says that the code still works', async () => {
     const { services } = await openSharedTrip();
     services.networkConditions.setState({ network: 'offline' });
-    await pressButton('Stop sharing');
+    await pressButton('Stop Sharing');
     await confirmSheet();
     expect(await screen.findByText(/Needs a connection\.\sThe code still works\./)).toBeOnTheScreen();
   });

@@ -77,7 +77,7 @@ defineScreenState('import-export-android-files', {
   launch: androidLaunch,
   async reachState(page) {
     page.once('dialog', (dialog) => dialog.accept('Documents/Boat'));
-    await pressButton(page, 'Choose folder');
+    await pressButton(page, 'Choose Folder');
     await page.getByText('No files yet').waitFor();
     await exportTrip(page, SAMPLE_TRIP_IDS.reef);
     await scrollToEnd(page);
@@ -91,7 +91,7 @@ defineScreenState('import-export-android-unavailable', {
       () => void (window.wakereel!.services.exportDirectory.listDirectory = async () => null),
     );
     page.once('dialog', (dialog) => dialog.accept('Documents/Boat'));
-    await pressButton(page, 'Choose folder');
+    await pressButton(page, 'Choose Folder');
     await page.getByText('The folder cannot be opened').waitFor();
   },
 });
@@ -135,7 +135,7 @@ defineScreenState('export-progress', {
   async reachState(page) {
     await stallArchiver(page);
     await openExportSheet(page);
-    await pressButton(page, 'Export file');
+    await pressButton(page, 'Export File');
     await page.getByRole('progressbar').waitFor();
   },
 });
@@ -145,7 +145,7 @@ defineScreenState('export-done', {
   isMain: true,
   async reachState(page) {
     await openExportSheet(page);
-    await pressButton(page, 'Export file');
+    await pressButton(page, 'Export File');
     await page.getByText('Exported', { exact: true }).waitFor();
   },
 });
@@ -155,7 +155,7 @@ defineScreenState('export-missing-media', {
   async reachState(page) {
     await page.evaluate(() => window.wakereel!.services.files.remove('documents/media'));
     await openExportSheet(page);
-    await pressButton(page, 'Export file');
+    await pressButton(page, 'Export File');
     await page.getByText(/no longer on this phone/).waitFor();
   },
 });
@@ -165,7 +165,7 @@ defineScreenState('export-no-space', {
   async reachState(page) {
     await changeScenario(page, { storage: 'full' });
     await openExportSheet(page);
-    await pressButton(page, 'Export file');
+    await pressButton(page, 'Export File');
     await page.getByText('Not enough free space').waitFor();
   },
 });
@@ -223,7 +223,7 @@ defineScreenState('import-unrecognised', {
   launch: { screen: 'ImportExport' },
   async reachState(page) {
     const fileChooser = page.waitForEvent('filechooser');
-    await pressButton(page, 'Choose file');
+    await pressButton(page, 'Choose File');
     await (
       await fileChooser
     ).setFiles({ name: 'Holiday photos.zip', mimeType: 'application/zip', buffer: Buffer.from('PK') });

@@ -44,7 +44,7 @@ defineScreenState('share-uploading', {
   launch: { ...SHARE, packageStore: 'slow' },
   isMain: true,
   async reachState(page) {
-    await pressButton(page, 'Get share code');
+    await pressButton(page, 'Get Share Code');
     await waitForText(page, /kB of/);
   },
 });
@@ -52,7 +52,7 @@ defineScreenState('share-uploading', {
 defineScreenState('share-failed', {
   launch: { ...SHARE, packageStore: 'unreachable' },
   async reachState(page) {
-    await pressButton(page, 'Get share code');
+    await pressButton(page, 'Get Share Code');
     await waitForText(page, 'Not shared');
   },
 });
@@ -79,7 +79,7 @@ defineScreenState('share-stop', {
   launch: SHARE,
   async reachState(page) {
     await createShareCode(page);
-    await pressButton(page, 'Stop sharing');
+    await pressButton(page, 'Stop Sharing');
     await page.getByRole('dialog').waitFor();
   },
 });

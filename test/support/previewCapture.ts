@@ -56,7 +56,7 @@ export async function attachFromCamera(page: Page, tile: 'Photo' | 'Video', samp
 }
 
 export async function attachFromLibrary(page: Page, sampleTitles: string[]) {
-  await pressSheetButton(page, 'From library');
+  await pressSheetButton(page, 'From Library');
   for (const name of [...sampleTitles, 'Add']) {
     await page.getByRole('dialog', { name: 'Library' }).getByRole('button', { name, exact: true }).click();
   }

@@ -6,7 +6,7 @@ import { pressButton } from './preview';
 
 /** Presses the Share Trip screen's main button and waits for the code. */
 export async function createShareCode(page: Page) {
-  await pressButton(page, 'Get share code');
+  await pressButton(page, 'Get Share Code');
   return page.getByTestId('share.code').textContent() as Promise<string>;
 }
 

@@ -43,6 +43,10 @@ describe.each(Object.entries(PALETTES))('%s', (themeName, palette) => {
     expect(computeContrast(palette.outline, palette[background])).toBeGreaterThanOrEqual(3);
   });
 
+  test('the label of a disabled button has 4.5:1 contrast', () => {
+    expect(computeContrast(palette.mutedText, palette.border)).toBeGreaterThanOrEqual(4.5);
+  });
+
   test('the speed ramp changes in luminance, so it reads without hue', () => {
     const [slowest, , , fastest] = SPEED_RAMPS[themeName];
     expect(computeLuminance(fastest)).toBeGreaterThan(computeLuminance(slowest) + 0.2);

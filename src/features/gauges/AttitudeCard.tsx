@@ -13,11 +13,14 @@ import { Card } from '../../ui/Card';
 import { Figure } from '../../ui/Figure';
 import { useToast } from '../../ui/ToastHost';
 import { useFailureToast } from '../../ui/useFailureToast';
+import { useIsLandscape } from '../../ui/windowSizeHooks';
 import { getPitchDirection, getRollDirection } from './attitudeText';
 import { getSeaColors } from './boat/materials';
 import { BoatView } from './BoatView';
 import { useAttitudeAngle } from './useAttitudeAngle';
 import { useFigureScale } from './gaugeSizes';
+
+const MIN_PICTURE_HEIGHT = { portrait: 96, landscape: 48 };
 
 /** `width` holds the longest figure, so that the row keeps its layout as the readings change. */
 const AXES = {
@@ -82,9 +85,10 @@ function MissingSensorNote(): ReactElement {
 export function AttitudeCard({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
   const isAvailable = useStore(useRuntime().motion.state, (state) => state.isAvailable);
   const { sky } = getSeaColors(useTheme().isDark);
+  const minHeight = MIN_PICTURE_HEIGHT[useIsLandscape() ? 'landscape' : 'portrait'];
   return (
     <Card style={[styles.card, style]}>
-      <View style={[styles.picture, { backgroundColor: sky }]}>
+      <View style={[styles.picture, { minHeight, backgroundColor: sky }]}>
         <BoatView />
         <CalibrationTag />
       </View>
@@ -103,7 +107,7 @@ export function AttitudeCard({ style }: { style?: StyleProp<ViewStyle> }): React
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: 'hidden' },
-  picture: { flexGrow: 1, minHeight: 96 },
+  picture: { flexGrow: 1 },
   tag: { position: 'absolute', top: SPACE.sm, left: SPACE.sm },
   readout: {
     flexDirection: 'row',

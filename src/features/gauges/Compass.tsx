@@ -34,15 +34,20 @@ function CompassRose(): ReactElement {
 function CompassNeedle(): ReactElement {
   const { colors } = useTheme();
   const headingDeg = useLiveReading((reading) => reading.headingDeg);
-  /** Not wrapped at 360°, so that the needle crosses north the short way. */
-  const targetDeg = useRef(headingDeg ?? 0);
+  /** Not wrapped at 360°, so that the needle crosses north the short way. Null before the first heading. */
+  const targetDeg = useRef(headingDeg);
   const angleDeg = useSharedValue(headingDeg ?? 0);
   const rotationStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${angleDeg.get()}deg` }] }));
 
   useEffect(() => {
     if (headingDeg === null) return;
-    targetDeg.current += normalizeSignedDegrees(headingDeg - targetDeg.current);
-    angleDeg.set(withTiming(targetDeg.current, { duration: TURN_DURATION_MS }));
+    if (targetDeg.current === null) {
+      targetDeg.current = headingDeg;
+      angleDeg.set(headingDeg);
+    } else {
+      targetDeg.current += normalizeSignedDegrees(headingDeg - targetDeg.current);
+      angleDeg.set(withTiming(targetDeg.current, { duration: TURN_DURATION_MS }));
+    }
   }, [angleDeg, headingDeg]);
 
   return (

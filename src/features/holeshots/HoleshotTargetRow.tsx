@@ -58,5 +58,5 @@ export function HoleshotTargetRow(): ReactElement {
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  value: { minWidth: 64, paddingHorizontal: SPACE.xs },
+  value: { minWidth: 64, paddingHorizontal: SPACE.sm },
 });

@@ -9,8 +9,8 @@ import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { useNativeViews } from '../../ui/nativeViews';
-import { NumberDisc } from '../../ui/NumberDisc';
 import { Sheet } from '../../ui/Sheet';
+import { StepList } from '../../ui/StepList';
 
 const STEP_KEYS: Record<'ios' | 'android', MessageKey[]> = {
   ios: [
@@ -51,17 +51,11 @@ function AirPlayCard(): ReactElement {
 
 /** The steps for mirroring the screen. Android shows them only when its cast settings do not open. */
 export function CastSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () => void }): ReactElement {
-  const styles = useStyles();
   const { platform } = useRuntime().services.system;
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={translate('playback.cast.title')}>
       <AppText color="mutedText">{translate(`playback.cast.${platform}.intro`)}</AppText>
-      {STEP_KEYS[platform].map((stepKey, index) => (
-        <View key={stepKey} accessible style={styles.row}>
-          <NumberDisc number={index + 1} variant="step" />
-          <AppText style={styles.text}>{translate(stepKey)}</AppText>
-        </View>
-      ))}
+      <StepList steps={STEP_KEYS[platform].map((stepKey) => translate(stepKey))} />
       {platform === 'ios' && <AirPlayCard />}
       <Button label={translate('common.done')} variant="primary" onPress={onClose} />
     </Sheet>

@@ -116,7 +116,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    paddingHorizontal: SPACE.xs,
+    paddingHorizontal: SPACE.sm,
     backgroundColor: colors.surface,
     borderColor: colors.outline,
     borderWidth: 1,

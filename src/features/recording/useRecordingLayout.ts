@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { clampValue } from '../../lib/math/clamp';
+import { getMaxFontScale } from '../../theme/textStyles';
 import { useIsLandscape } from '../../ui/windowSizeHooks';
 
 const SIDE_DOCK_WIDTH = { fraction: 0.42, min: 296, max: 400 };
@@ -10,7 +11,7 @@ const MIN_REGULAR_SIZE = { width: 375, height: 660 };
 /** The same for the large speed figure alone, which needs less height beside the map than below it. */
 const MIN_LARGE_SPEED_SIZE = { width: 350, heightBelowMap: 600, heightBesideMap: 350 };
 /** That figure does not grow with the text size, so its row grows by only this share of the enlargement. */
-const SPEED_ROW_GROWTH = 0.17;
+const SPEED_ROW_GROWTH = 0.18;
 
 export interface RecordingLayout {
   /** Null when the dock is below the map. */
@@ -28,7 +29,7 @@ export function useRecordingLayout(): RecordingLayout {
   const { fraction, min, max } = SIDE_DOCK_WIDTH;
   const sideDockWidth = isLandscape ? clampValue(width * fraction, min, max) : null;
   const textScale = Math.max(1, fontScale);
-  const speedRowScale = 1 + SPEED_ROW_GROWTH * (textScale - 1);
+  const speedRowScale = 1 + SPEED_ROW_GROWTH * (Math.min(textScale, getMaxFontScale('figureXs')) - 1);
   const hasRoom = (minWidth: number, minHeight: number, scale: number): boolean =>
     (sideDockWidth ?? width) >= minWidth * scale && height - top - bottom >= minHeight * scale;
 
@@ -37,7 +38,7 @@ export function useRecordingLayout(): RecordingLayout {
   return {
     sideDockWidth,
     isCompact,
-    hasDial: isLandscape && !isCompact,
+    hasDial: isLandscape && hasRoom(MIN_REGULAR_SIZE.width, MIN_REGULAR_SIZE.height, 1),
     hasLargeSpeed: hasRoom(
       MIN_LARGE_SPEED_SIZE.width,
       isLandscape ? heightBesideMap : heightBelowMap,

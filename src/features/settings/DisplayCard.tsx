@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useSetting } from '../../hooks/useSetting';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { translate } from '../../i18n/translate';
 import { SPEED_UNITS } from '../../lib/units/speed';
+import { SPACE } from '../../theme/metrics';
 import { Card } from '../../ui/Card';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 
 export function DisplayCard(): ReactElement {
   const updateSettings = useUpdateSettings();
   return (
-    <Card>
+    <Card style={styles.card}>
       <SegmentedControl
         label={translate('settings.units')}
         options={SPEED_UNITS.map((value) => ({ value, label: translate(`common.speedUnitName.${value}`) }))}
@@ -29,3 +31,5 @@ export function DisplayCard(): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { padding: SPACE.sm, gap: SPACE.sm } });

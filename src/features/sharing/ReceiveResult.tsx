@@ -15,7 +15,7 @@ import { Figure } from '../../ui/Figure';
 import { Notice } from '../../ui/Notice';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { StepCard } from '../packages/StepCard';
+import { StepList } from '../../ui/StepList';
 import { describeTransferError } from './describeShareError';
 import { IconNote } from './IconNote';
 import { TransferProgress } from './TransferProgress';
@@ -24,13 +24,15 @@ function CodeSteps(): ReactElement {
   return (
     <>
       <SectionHeading title={translate('sharing.receive.stepsHeading')} />
-      <StepCard
-        steps={[
-          translate('sharing.receive.steps.open'),
-          translate('sharing.receive.steps.share'),
-          translate('sharing.receive.steps.expiry', { dayCount: SHARE_LIFETIME_DAYS }),
-        ]}
-      />
+      <Card>
+        <StepList
+          steps={[
+            translate('sharing.receive.steps.open'),
+            translate('sharing.receive.steps.share'),
+            translate('sharing.receive.steps.expiry', { dayCount: SHARE_LIFETIME_DAYS }),
+          ]}
+        />
+      </Card>
     </>
   );
 }

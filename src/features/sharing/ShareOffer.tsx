@@ -15,12 +15,12 @@ import { RowGroup } from '../../ui/RowGroup';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { LoadingPanel } from '../../ui/StatusPanel';
 import { useAsyncValue } from '../../ui/useAsyncValue';
+import { useIsShortWindow } from '../../ui/windowSizeHooks';
 import { describeShareReason } from './describeShareError';
 import { NoteStrip } from './NoteStrip';
 import { OfflineNotice } from './OfflineNotice';
 import { ShareLayout } from './ShareLayout';
 import { useIsOnline } from './useIsOnline';
-import { useIsShortWindow } from '../../ui/windowSizeHooks';
 
 const NOTE_KINDS: MediaNote['kind'][] = ['photo', 'video', 'audio', 'text'];
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useSetting } from '../../hooks/useSetting';
 import { SPACE } from '../../theme/metrics';
-import { AppText } from '../../ui/AppText';
+import { Figure } from '../../ui/Figure';
 import { describeTripFigures, type TripTotals } from './tripText';
 
 /** Distance, duration and max speed on one line, which wraps when it does not fit. */
@@ -13,12 +13,7 @@ export function TripFigures({ trip }: { trip: TripTotals }): ReactElement {
   return (
     <View style={styles.row}>
       {figures.map(({ value, unit }) => (
-        <View key={unit} style={styles.figure}>
-          <AppText variant="figureXs">{value}</AppText>
-          <AppText variant="unit" color="mutedText">
-            {unit}
-          </AppText>
-        </View>
+        <Figure key={unit} variant="figureXs" value={value} unit={unit} />
       ))}
     </View>
   );
@@ -32,5 +27,4 @@ const styles = StyleSheet.create({
     columnGap: SPACE.sm,
     maxWidth: 320,
   },
-  figure: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
 });

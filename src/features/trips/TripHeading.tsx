@@ -52,7 +52,7 @@ export function TripHeading({ trip }: { trip: Trip }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  text: { flex: 1 },
+  text: { flex: 1, gap: 2 },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -21,7 +21,7 @@ export function NotesHeading({ count, onOpenLibrary }: NotesHeadingProps): React
 
   return (
     <SectionHeading
-      title={count === 0 ? translate('capture.sheet.noNotes') : translate('common.noteCount', { count })}
+      title={count === 0 ? translate('capture.sheet.notes') : translate('common.noteCount', { count })}
       action={
         isTextCrowded ? (
           <IconButton {...buttonProps} color="primary" />

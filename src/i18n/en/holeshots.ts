@@ -114,8 +114,8 @@ export const holeshots = {
   },
   compare: {
     action: 'Compare',
-    title: { one: 'Compare 1 run', other: 'Compare %{count} runs' },
-    selectTitle: 'Choose 2 or 3 runs',
+    title: { one: 'Compare 1 Run', other: 'Compare %{count} Runs' },
+    selectTitle: 'Choose 2 or 3 Runs',
     fastest: 'Fastest',
     gap: '+%{gap}',
     mixedTargets: 'These runs had different targets, so they are compared at the lowest, %{speed}.',

@@ -37,7 +37,7 @@ export const settings = {
     versions: 'Wakereel %{appVersion} · %{platform} %{osVersion}',
     privacy: 'Your mail app opens with a draft. We add only “%{versions}”, never your location or trips.',
     addressHeading: 'Or write to us',
-    copy: 'Copy address',
+    copy: 'Copy Address',
     copied: 'Address copied.',
     copyFailed: 'The address could not be copied.',
     noAccountTitle: 'Mail could not open',
@@ -93,7 +93,7 @@ export const settings = {
     confirmTitle: 'Delete all data?',
     confirmMessage:
       'Every trip, waypoint, note and holeshot on this phone goes, with your settings. A recording under way is stopped and deleted, and your share codes are stopped if there is a connection. This cannot be undone.\n\nFiles that you exported stay where they are.',
-    confirmAction: 'Delete everything',
+    confirmAction: 'Delete Everything',
     working: 'Deleting…',
     done: 'All data deleted.',
     doneWithLiveShare:

@@ -20,7 +20,7 @@ export const sharing = {
     size: 'About %{size} to upload',
     sizeHint: 'The code works for %{dayCount} days',
     privacy: 'Anyone with the code can see the whole route, its waypoints and its notes.',
-    start: 'Get share code',
+    start: 'Get Share Code',
     preparing: 'Preparing…',
     uploading: 'Uploading…',
     finishing: 'Finishing…',
@@ -29,7 +29,7 @@ export const sharing = {
     ready: 'Ready to share',
     instructions: 'They tap Receive and enter this code.',
     expiry: 'It works until %{date}, %{time}.',
-    send: 'Send code',
+    send: 'Send Code',
     message:
       'I shared my trip “%{name}” with you. In Wakereel, open Trips, tap Receive and enter this code by %{date}: %{code}',
     sendFailed: 'The share sheet did not open. Copy the code instead.',
@@ -40,16 +40,16 @@ export const sharing = {
     edited: {
       title: 'This trip has changed',
       message: 'The code still gives the trip as it was when you shared it.',
-      action: 'Get new code',
+      action: 'Get New Code',
       confirmTitle: 'Get a new code?',
       confirmMessage: 'The trip is uploaded again, and the code %{code} stops working.',
     },
     stop: {
-      action: 'Stop sharing',
+      action: 'Stop Sharing',
       confirmTitle: 'Stop sharing this trip?',
       confirmMessage:
         'The code stops working and the upload is deleted. Anyone who saved the trip keeps their copy.',
-      keep: 'Keep sharing',
+      keep: 'Keep Sharing',
       succeeded: 'Sharing stopped',
       failed: 'The code still works.',
     },
@@ -61,7 +61,7 @@ export const sharing = {
     hint: 'Enter the 6-character code from the sender.',
     paste: 'Paste',
     nothingToPaste: 'Copy the code first, then tap Paste.',
-    find: 'Find trip',
+    find: 'Find Trip',
     finding: 'Finding…',
     stepsHeading: 'No code yet?',
     steps: {

@@ -20,7 +20,7 @@ silenceErrorLog();
 const addPhoto = (app: WaypointApp) => pickMedia(app, 'photo', [{ kind: 'photo' }]);
 const listDraftTexts = async (app: WaypointApp) => (await readContent(app)).drafts.map(({ text }) => text);
 const listDisabledTiles = () =>
-  ['Photo', 'Video', 'Voice Memo', 'Text', 'From library'].filter((name) =>
+  ['Photo', 'Video', 'Voice Memo', 'Text', 'From Library'].filter((name) =>
     screen.queryByRole('button', { name, disabled: true }),
   );
 
@@ -136,7 +136,7 @@ describe('photos and videos', () => {
   }
 
   test('a library selection is listed', async () => {
-    await attachMedia('From library', [{ kind: 'photo' }, { kind: 'video', durationS: 42 }]);
+    await attachMedia('From Library', [{ kind: 'photo' }, { kind: 'video', durationS: 42 }]);
     expect(await screen.findByRole('button', { name: 'View Video, 0:42' })).toBeOnTheScreen();
     expect(screen.getByText('2 notes')).toBeOnTheScreen();
   });
@@ -150,7 +150,7 @@ describe('photos and videos', () => {
   });
 
   test('a long library video is refused with its length', async () => {
-    await attachMedia('From library', [{ kind: 'video', durationS: 95 }]);
+    await attachMedia('From Library', [{ kind: 'video', durationS: 95 }]);
     expect(await screen.findByText(/It runs for 1:35, and the limit is 60 seconds/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Save a Copy' })).toBeNull();
   });
@@ -179,7 +179,7 @@ describe('photos and videos', () => {
     await renderWaypointSheet(({ services }) =>
       services.mediaPicker.setNextResult(new Promise((resolve) => (deliverMedia = resolve))),
     );
-    await pressButton('From library');
+    await pressButton('From Library');
     await pressButton('Done');
     await act(async () => deliverMedia([{ kind: 'photo', content: '' }]));
     await pressButton('Open');

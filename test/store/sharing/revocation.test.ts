@@ -15,19 +15,19 @@ import {
 
 beforeEach(() => void jest.spyOn(console, 'warn').mockImplementation(() => {}));
 
-test('Stop sharing revokes the code and deletes the package', async () => {
+test('Stop Sharing revokes the code and deletes the package', async () => {
   const { runtime, tripId, code } = await launchSharedSender();
   await runtime.sharing.sender.stopSharing(tripId);
   expect(findMemoryShare(code)).toMatchObject({ status: 'expired', packageBytes: null });
 });
 
-test("Stop sharing clears the trip's code", async () => {
+test("Stop Sharing clears the trip's code", async () => {
   const { runtime, tripId } = await launchSharedSender();
   await runtime.sharing.sender.stopSharing(tripId);
   expect(runtime.trips.findTrip(tripId)).toMatchObject({ sharedCode: null, shareExpiresAt: null });
 });
 
-test('offline, Stop sharing rejects and keeps the code', async () => {
+test('offline, Stop Sharing rejects and keeps the code', async () => {
   const { runtime, services, tripId, code } = await launchSharedSender();
   services.networkConditions.setState({ network: 'offline' });
   await expect(runtime.sharing.sender.stopSharing(tripId)).rejects.toMatchObject({ reason: 'offline' });
