@@ -7,7 +7,7 @@ import {
   type HoleshotSample,
   type HoleshotWithSamples,
 } from '../lib/model/holeshot';
-import { createCollection, type CollectionContent } from './collection';
+import { createCollection, type Collection, type CollectionContent } from './collection';
 import type { Database } from './database';
 import type { PendingOperations, RecordGroup } from './pendingOperations';
 
@@ -44,11 +44,15 @@ export function buildHoleshotRecord(
   return { holeshot, sparklineMps, isSaved };
 }
 
+export function getHoleshotCollection(database: Database): Collection<HoleshotRecord> {
+  return createCollection(database, 'holeshots', holeshotRecordSchema);
+}
+
 export function createHoleshotRepository(
   database: Database,
   pendingOperations: PendingOperations,
 ): HoleshotRepository {
-  const records = createCollection(database, 'holeshots', holeshotRecordSchema);
+  const records = getHoleshotCollection(database);
   const sampleRecords = createCollection(database, 'holeshotSamples', holeshotSamplesSchema);
 
   const getRecordGroup = (holeshotId: string): RecordGroup => ({

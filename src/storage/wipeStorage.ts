@@ -3,14 +3,17 @@ import { MEDIA_DIRECTORY } from '../lib/model/filePath';
 import { CAPTURE_DIRECTORY } from '../lib/waypoints/attachment';
 import type { FileStore } from '../services/fileStore';
 import type { Database } from './database';
+import { getHoleshotCollection } from './holeshotRepository';
+import { getTripCollection } from './tripRecords';
 
 /** Exists while a wipe is under way. */
 const WIPE_MARKER_KEY = 'wipe/pending';
 
 async function removeAllData(database: Database, files: FileStore): Promise<void> {
-  const keys = database.listKeys('').filter((key) => key !== WIPE_MARKER_KEY);
-  // An owner's key is a prefix of its dependents' keys and sorts first, so a failure leaves no half record in view.
-  await database.remove(keys.sort());
+  // The owner records go first, so that a failure leaves no half record in view.
+  const ownerCollections = [getTripCollection(database), getHoleshotCollection(database)];
+  await database.remove(ownerCollections.flatMap(({ listIds, getKey }) => listIds().map(getKey)));
+  await database.remove(database.listKeys('').filter((key) => key !== WIPE_MARKER_KEY));
   await files.remove(MEDIA_DIRECTORY);
   await files.remove(CAPTURE_DIRECTORY);
   await database.remove([WIPE_MARKER_KEY]);

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import type { Fault } from '../../../dev/standIns/faultInjector';
 import type { MediaNote } from '../../../src/lib/model/mediaNote';
 import { deleteTrip } from '../../../src/store/workflows/deleteTrip';
+import { FAULTS } from '../../support/faults';
 import {
   addTextNote,
   launchWithWaypoint,
@@ -17,7 +18,6 @@ import {
 
 silenceErrorLog();
 
-const FAULTS: Fault[] = ['kill', 'reject', 'rejectAfterEffect'];
 const SEED = 20270109;
 
 const ignoreError = () => {};
