@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { LiveShareView } from '../features/sharing/LiveShareView';
 import { ShareOffer } from '../features/sharing/ShareOffer';
 import { ShareUpload } from '../features/sharing/ShareUpload';
+import { useSendNewCode } from '../features/sharing/useSendCode';
 import { useTripShare } from '../features/sharing/useTripShare';
 import { useTrip } from '../hooks/useTrip';
 import { translate } from '../i18n/translate';
@@ -13,6 +14,7 @@ import { StatusPanel } from '../ui/StatusPanel';
 export function ShareTripScreen({ route, navigation }: RouteProps<'ShareTrip'>): ReactElement {
   const trip = useTrip(route.params.tripId);
   const { upload, liveShare } = useTripShare(route.params.tripId);
+  useSendNewCode(trip, liveShare);
 
   if (!trip) {
     return (

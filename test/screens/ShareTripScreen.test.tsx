@@ -46,6 +46,36 @@ test('sharing ends with the code and its expiry', async () => {
   expect(screen.getByLabelText(`Share code ${spokenCode}`)).toBeOnTheScreen();
 });
 
+describe('the system share sheet', () => {
+  test('opens once with a new code', async () => {
+    const { openScreen, runtime, services, tripId } = await launchSender();
+    await openScreen();
+    await startSharing();
+    await screen.findByText('Ready to share');
+    await act(() => runtime.trips.renameTrip(tripId, 'Renamed'));
+    expect(services.systemLog.sharedTexts).toEqual([
+      expect.stringContaining(runtime.trips.findTrip(tripId)!.sharedCode!),
+    ]);
+  });
+
+  test('stays closed for an earlier code', async () => {
+    const { services } = await openSharedTrip();
+    await screen.findByText('Ready to share');
+    expect(services.systemLog.sharedTexts).toEqual([]);
+  });
+
+  test('waits until the app is active again', async () => {
+    const sender = await launchSender();
+    const { lifecycle, systemLog } = sender.services;
+    await sender.openScreen();
+    await act(async () => lifecycle.setVisibility('background'));
+    await act(() => shareTrip(sender, sender.tripId));
+    const backgroundCount = systemLog.sharedTexts.length;
+    await act(async () => lifecycle.setVisibility('active'));
+    expect([backgroundCount, systemLog.sharedTexts.length]).toEqual([0, 1]);
+  });
+});
+
 test('offline, it says so and sharing is disabled', async () => {
   const { openScreen, services } = await launchSender();
   services.networkConditions.setState({ network: 'offline' });

@@ -8,9 +8,9 @@ import { useConfirm } from '../../ui/SheetHost';
 import { useToast } from '../../ui/ToastHost';
 import { useFailureToast } from '../../ui/useFailureToast';
 import { describeShareError } from './describeShareError';
+import { formatExpiry, useSendCode } from './useSendCode';
 
 interface LiveShareActions {
-  /** In the phone's time zone. */
   expiry: { date: string; time: string };
   isStopping: boolean;
   sendCode(): void;
@@ -19,15 +19,15 @@ interface LiveShareActions {
   stopSharing(): void;
 }
 
-export function useLiveShareActions(trip: Trip, { code, expiresAt }: LiveShare): LiveShareActions {
-  const { services, sharing, formatDate } = useRuntime();
+export function useLiveShareActions(trip: Trip, share: LiveShare): LiveShareActions {
+  const runtime = useRuntime();
+  const { services, sharing } = runtime;
+  const { code } = share;
   const confirm = useConfirm();
   const showToast = useToast();
-  const showSendFailure = useFailureToast('sharing.share.sendFailed');
+  const sendCode = useSendCode();
   const showCopyFailure = useFailureToast('sharing.share.copyFailed');
   const [isStopping, setIsStopping] = useState(false);
-  const utcOffsetMinutes = services.clock.getUtcOffsetMinutes(Date.parse(expiresAt));
-  const date = formatDate(expiresAt, utcOffsetMinutes, 'shortDate');
 
   async function confirmAndReplace(): Promise<void> {
     const isConfirmed = await confirm({
@@ -63,13 +63,9 @@ export function useLiveShareActions(trip: Trip, { code, expiresAt }: LiveShare):
   }
 
   return {
-    expiry: { date, time: formatDate(expiresAt, utcOffsetMinutes, 'time') },
+    expiry: formatExpiry(runtime, share),
     isStopping,
-    sendCode() {
-      services.system
-        .shareText(translate('sharing.share.message', { name: trip.name, date, code }))
-        .catch(showSendFailure);
-    },
+    sendCode: () => sendCode(trip, share),
     copyCode() {
       services.system
         .copyText(code)
