@@ -2,6 +2,7 @@ import { TEMPORARY_DIRECTORY, type FilePath } from '../../../src/lib/model/fileP
 import type { CaptureServices } from '../../../src/services/captureServices';
 import type { MediaEncoder } from '../../../src/services/mediaEncoder';
 import type { HeadlessEnvironment } from '../headlessEnvironment';
+import { eraseMemoryVideoMetadata } from './memoryVideo';
 import { createSimulatedCaptureAccess, type SimulatedCaptureAccess } from './simulatedCaptureAccess';
 import { createSimulatedMediaPicker, type SimulatedMediaPicker } from './simulatedMediaPicker';
 import { createSimulatedVoiceRecorder, type SimulatedVoiceRecorder } from './simulatedVoiceRecorder';
@@ -28,6 +29,7 @@ function createSimulatedEncoder({ files, system }: HeadlessEnvironment): MediaEn
       thumbnailPath: await encodeFile(sourcePath, 'thumbnail'),
     }),
     encodePosterFrame: (videoPath) => encodeFile(videoPath, 'poster'),
+    eraseVideoMetadata: (videoPath) => eraseMemoryVideoMetadata(files, videoPath),
   };
 }
 

@@ -9,6 +9,7 @@ import type { PickedKind, PickedMedia } from '../../../src/services/mediaPicker'
 import type { PreviewEnvironment } from '../../preview/previewEnvironment';
 import type { Scenario } from '../../simulator/scenario';
 import { drawFirstFrame, readVideoDurationS } from './browserVideo';
+import { eraseMemoryVideoMetadata } from './memoryVideo';
 import { createSimulatedCaptureAccess } from './simulatedCaptureAccess';
 import { showPermissionDialog, showPickerDialog, type Selection } from './systemDialog';
 
@@ -71,6 +72,7 @@ export function createPreviewCaptureServices({
       encodePhoto: (sourcePath) => encodePhoto(files.getUri(sourcePath), importJpeg),
       encodePosterFrame: async (videoPath) =>
         importJpeg(await encodeJpeg(await drawFirstFrame(files.getUri(videoPath)), THUMBNAIL_EDGE_PX)),
+      eraseVideoMetadata: (videoPath) => eraseMemoryVideoMetadata(files, videoPath),
     },
     voiceRecorder: createVoiceRecorder({
       createRecorder,

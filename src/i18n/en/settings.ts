@@ -60,7 +60,7 @@ export const settings = {
       },
       share: {
         title: 'When you share a trip',
-        hint: 'Its route, waypoints and notes are uploaded for 7 days, or until you stop sharing. A video may carry the place where it was filmed.',
+        hint: 'Its route, waypoints and notes are uploaded for 7 days, or until you stop sharing. Photos and videos lose their location tags, but an action camera’s GPS track stays in its video.',
       },
       receive: {
         title: 'When you share or receive',

@@ -63,6 +63,7 @@ export async function encodeAttachment(
     case 'video':
       if (attachment.durationS === null) throw new UnusableFileError('unreadable', attachment);
       if (isVideoTooLong(attachment.durationS)) throw new UnusableFileError('tooLong', attachment);
+      await mediaEncoder.eraseVideoMetadata(originalPath);
       try {
         return { thumbnailPath: await mediaEncoder.encodePosterFrame(originalPath) };
       } catch (error) {

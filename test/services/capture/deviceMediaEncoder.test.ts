@@ -3,20 +3,38 @@ import { createVideoPlayer } from 'expo-video';
 import { Platform } from 'react-native';
 
 import { deviceMediaEncoder } from '../../../src/services/device/capture/deviceMediaEncoder';
+import { buildLocatedVideo, LOCATION_TAG } from '../../support/videoBoxes';
 
+jest.mock('expo-file-system', () => ({ FileMode: { ReadWrite: 'rw' } }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
 }));
 jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn() }));
 jest.mock('../../../src/services/device/deviceFileStore', () => ({
-  resolveFile: (path: string) => ({ uri: path }),
+  resolveFile: (path: string) => ({ uri: path, size: mockVideo.length, open: () => mockOpenHandle() }),
 }));
 jest.mock('../../../src/services/device/capture/importNativeFile', () => ({
   importNativeFile: async (uri: string, directory: string) => `${directory}/${uri}`,
 }));
 
 let liveObjectCount = 0;
+let mockVideo: Buffer;
+
+/** Each read and write moves `offset` on, as on both platforms. */
+function mockOpenHandle() {
+  liveObjectCount++;
+  const handle = {
+    offset: 0,
+    readBytes: (byteCount: number) => mockVideo.subarray(handle.offset, (handle.offset += byteCount)),
+    writeBytes(bytes: Uint8Array) {
+      mockVideo.set(bytes, handle.offset);
+      handle.offset += bytes.length;
+    },
+    close: () => void liveObjectCount--,
+  };
+  return handle;
+}
 
 function createNativeObject<Members>(members: Members) {
   liveObjectCount++;
@@ -73,6 +91,7 @@ async function encodePosterFrame() {
 
 beforeEach(() => {
   liveObjectCount = 0;
+  mockVideo = buildLocatedVideo();
   jest.useFakeTimers();
   (ImageManipulator.manipulate as jest.Mock).mockImplementation(createContext);
 });
@@ -101,4 +120,13 @@ test.each([
 ] as const)('a player that ends in status %s gives "%s" and is released', async (status, expectedResult) => {
   mockPlayer(status);
   expect([await encodePosterFrame(), liveObjectCount]).toEqual([expectedResult, 0]);
+});
+
+test('erasing the metadata of a video removes its location and closes the file', async () => {
+  await deviceMediaEncoder.eraseVideoMetadata('documents/clip.mp4');
+  expect([mockVideo.includes(LOCATION_TAG), mockVideo.includes('free'), liveObjectCount]).toEqual([
+    false,
+    true,
+    0,
+  ]);
 });

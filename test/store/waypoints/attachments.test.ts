@@ -1,5 +1,6 @@
 import type { SimulatedMedia } from '../../../dev/standIns/capture/simulatedMediaPicker';
 import { settlePromises } from '../../support/fixes';
+import { buildLocatedVideo, LOCATION_TAG } from '../../support/videoBoxes';
 import {
   addTextNote,
   launchWithWaypoint,
@@ -182,6 +183,13 @@ describe('a failed write', () => {
     await app.runtime.waypoints.saveAttachments(app.ref.tripId, [attachment.id]);
     expect(await readNoteFiles(await relaunch(app))).toEqual(['jump']);
   });
+});
+
+test('a video loses its location', async () => {
+  const app = await launchWithWaypoint();
+  await pickMedia(app, 'library', [{ kind: 'video', content: Uint8Array.from(buildLocatedVideo()) }]);
+  const [content] = await readNoteFiles(app);
+  expect([content!.includes('frames'), content!.includes(LOCATION_TAG)]).toEqual([true, false]);
 });
 
 describe('the video limit', () => {

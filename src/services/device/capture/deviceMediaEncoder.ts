@@ -1,6 +1,8 @@
+import { FileMode } from 'expo-file-system';
 import { createVideoPlayer, type VideoPlayer } from 'expo-video';
 
 import { TEMPORARY_DIRECTORY } from '../../../lib/model/filePath';
+import { eraseVideoMetadata } from '../../../lib/waypoints/videoMetadata';
 import type { MediaEncoder } from '../../mediaEncoder';
 import { resolveFile } from '../deviceFileStore';
 import { encodeJpeg, encodePhoto, THUMBNAIL_EDGE_PX } from './encodeJpeg';
@@ -40,6 +42,26 @@ export const deviceMediaEncoder: MediaEncoder = {
       return await importNativeFile(posterUri, TEMPORARY_DIRECTORY);
     } finally {
       player.release();
+    }
+  },
+
+  async eraseVideoMetadata(videoPath) {
+    const file = resolveFile(videoPath);
+    const handle = file.open(FileMode.ReadWrite);
+    try {
+      eraseVideoMetadata({
+        sizeBytes: file.size,
+        readBytes(offset, byteCount) {
+          handle.offset = offset;
+          return handle.readBytes(byteCount);
+        },
+        writeBytes(offset, bytes) {
+          handle.offset = offset;
+          handle.writeBytes(bytes);
+        },
+      });
+    } finally {
+      handle.close();
     }
   },
 };
