@@ -11,6 +11,7 @@ const MIN_LAG_S = -0.2;
 const MAX_LAG_S = 2.2;
 const LAG_STEP_S = 0.04;
 const RESIDUAL_WINDOW_S = 2;
+const MAX_STALE_REPEAT_COUNT = 4;
 
 interface SpeedError {
   tS: number;
@@ -33,9 +34,13 @@ export interface SpeedFit {
 
 type Correction = Pick<SpeedFit, 'originS' | 'speedOffsetMps' | 'accelerationBias' | 'biasDriftRate'>;
 
-/** Some receivers repeat the last speed when they have no new one. */
+/** Some receivers repeat the last speed when they have no new one. A speed that lasts longer is a steady one. */
 export function dropRepeatedSpeeds(fixes: readonly SpeedFix[]): SpeedFix[] {
-  return fixes.filter(({ speedMps }, index) => speedMps === 0 || speedMps !== fixes[index - 1]?.speedMps);
+  let repeatCount = 0;
+  return fixes.filter(({ speedMps }, index) => {
+    repeatCount = speedMps === fixes[index - 1]?.speedMps ? repeatCount + 1 : 0;
+    return speedMps === 0 || repeatCount === 0 || repeatCount > MAX_STALE_REPEAT_COUNT;
+  });
 }
 
 function computeCorrectionMps(correction: Correction, tS: number): number {

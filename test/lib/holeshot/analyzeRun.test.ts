@@ -23,6 +23,14 @@ test('a constant launch gives its exact figures', () => {
   });
 });
 
+test('a boat that holds exactly 30 km/h until the timeout has that top speed', () => {
+  const options = { thrustCurve: createConstantThrust(6, 30), durationS: 39, waves: 0.4 };
+  expect(analyzeLaunch(options).figures).toMatchObject({
+    method: 'fused',
+    maxSpeedMps: expect.closeTo(30 / 3.6, 1),
+  });
+});
+
 test('milestones ascend to the target', () => {
   expect(analyzeLaunch().figures.milestones).toEqual(
     [10, 20, 30, 40, 50].map((speedKmh) => ({

@@ -22,6 +22,10 @@ test('a repeated speed is dropped', () => {
   expect(dropRepeatedSpeeds(buildSpeedFixes([1, 3, 3, 7])).map(({ tS }) => tS)).toEqual([0, 1, 3]);
 });
 
+test('a speed is kept again from its fifth repeat, since it is then steady', () => {
+  expect(dropRepeatedSpeeds(buildSpeedFixes([8, 8, 8, 8, 8, 8, 8])).map(({ tS }) => tS)).toEqual([0, 5, 6]);
+});
+
 test('repeated zeros are kept, since they show a boat at rest', () => {
   expect(dropRepeatedSpeeds(buildSpeedFixes([0, 0, 0]))).toHaveLength(3);
 });
