@@ -134,6 +134,11 @@ export default defineConfig(
           selector: 'CallExpression[callee.object.name="Math"] > SpreadElement',
           message: 'A long argument list overflows the Hermes stack. Use min, max or extent from d3-array.',
         },
+        {
+          selector:
+            ':matches(JSXElement[openingElement.name.name!=/Text$/], JSXFragment) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/^(Template)?Literal$/])',
+          message: 'A browser draws a string outside a text component, but a phone reports an error.',
+        },
       ],
     },
   },

@@ -12,12 +12,13 @@ import { IconButton } from '../../ui/IconButton';
 import { describeNote } from '../media/describeNote';
 import { MoveButtons } from './MoveButtons';
 import { DeletedNoteRow, DraftRow, NoteRow } from './NoteRow';
-import { useUnsavedContent } from './useUnsavedContent';
+import type { UnsavedContent } from './useUnsavedContent';
 import { useWaypointFailure } from './useWaypointFailure';
 
 interface NoteListProps {
   trip: Trip;
   waypoint: WaypointEntry;
+  unsavedContent: UnsavedContent;
   /** Rows then have move buttons in place of the delete button. */
   isReordering: boolean;
   onViewNote: (noteId: string) => void;
@@ -27,12 +28,13 @@ interface NoteListProps {
 export function NoteList({
   trip,
   waypoint,
+  unsavedContent,
   isReordering,
   onViewNote,
   onEditText,
 }: NoteListProps): ReactElement {
   const { deleteNote, moveNote } = useRuntime().waypoints;
-  const { drafts, deletedNotes } = useUnsavedContent(waypoint);
+  const { drafts, deletedNotes } = unsavedContent;
   const showFailure = useWaypointFailure();
   const { notes } = waypoint;
   const ref = { tripId: trip.id, waypointId: waypoint.id };
@@ -53,7 +55,6 @@ export function NoteList({
       text === null ? onViewNote(id) : onEditText(draft ?? { id, waypointId, text });
     return (
       <Fragment key={id}>
-        {' '}
         <NoteRow
           trip={trip}
           note={note}

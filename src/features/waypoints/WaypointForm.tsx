@@ -23,7 +23,7 @@ import { PendingAttachments } from './PendingAttachments';
 import { TextNoteEditor } from './TextNoteEditor';
 import { useAutosavedText } from './useAutosavedText';
 import { useCaptureAccess } from './useCaptureAccess';
-import { useUnsavedContent } from './useUnsavedContent';
+import type { UnsavedContent } from './useUnsavedContent';
 import { useVoiceMemoControl } from './useVoiceMemoControl';
 import { useWaypointFailure } from './useWaypointFailure';
 import { VoiceMemoPanel } from './VoiceMemoPanel';
@@ -34,6 +34,8 @@ const MIN_FULL_PANEL_WINDOW_HEIGHT = 760;
 export interface WaypointFormProps {
   trip: Trip;
   waypoint: WaypointEntry;
+  /** A prop like `waypoint`, since the sheet's portal delivers props one render after a store's change. */
+  unsavedContent: UnsavedContent;
   onClose: () => void;
   onViewNote: (noteId: string) => void;
   onDelete: () => void;
@@ -43,13 +45,13 @@ export interface WaypointFormProps {
 
 /** The content of the Waypoint Sheet. The text editor and the voice memo panel take the list's space. */
 export function WaypointForm(props: WaypointFormProps): ReactElement {
-  const { trip, waypoint, onClose, onViewNote, onDelete, onOutcomes } = props;
+  const { trip, waypoint, unsavedContent, onClose, onViewNote, onDelete, onOutcomes } = props;
   const { waypoints, services } = useRuntime();
   const ref = { tripId: trip.id, waypointId: waypoint.id };
   const showFailure = useWaypointFailure();
   const access = useCaptureAccess();
   const voice = useVoiceMemoControl(ref, onOutcomes);
-  const { drafts, attachments, deletedNotes } = useUnsavedContent(waypoint);
+  const { drafts, attachments, deletedNotes } = unsavedContent;
   const [title, setTitle] = useAutosavedText(waypoint.title, (text) => waypoints.renameWaypoint(ref, text));
   const [editedDraft, setEditedDraft] = useState<TextDraft | null>(null);
   const [isReordering, setIsReordering] = useState(false);
@@ -143,6 +145,7 @@ export function WaypointForm(props: WaypointFormProps): ReactElement {
           <NoteList
             trip={trip}
             waypoint={waypoint}
+            unsavedContent={unsavedContent}
             isReordering={isReordering}
             onViewNote={onViewNote}
             onEditText={setEditedDraft}

@@ -10,15 +10,17 @@ import { Sheet } from '../../ui/Sheet';
 import { useToast } from '../../ui/ToastHost';
 import { bindUnits } from '../media/bindUnits';
 import { useWaypointDetails } from '../media/useWaypointDetails';
+import { useUnsavedContent } from './useUnsavedContent';
 import { WaypointForm, type WaypointFormProps } from './WaypointForm';
 
-interface LoadedSheetProps extends WaypointFormProps {
+interface LoadedSheetProps extends Omit<WaypointFormProps, 'unsavedContent'> {
   isOpen: boolean;
   onClosed: () => void;
 }
 
 function LoadedSheet({ isOpen, onClosed, ...formProps }: LoadedSheetProps): ReactElement {
   const { trip, waypoint, onClose } = formProps;
+  const unsavedContent = useUnsavedContent(waypoint);
   const details = useWaypointDetails(trip, waypoint);
   const distance = joinMeasurement(describeDistance(waypoint.distanceM, useSetting('units')));
   return (
@@ -30,7 +32,7 @@ function LoadedSheet({ isOpen, onClosed, ...formProps }: LoadedSheetProps): Reac
       subtitle={bindUnits(translate('capture.sheet.subtitle', { details, distance }))}
       testID="waypoint.sheet"
     >
-      <WaypointForm {...formProps} />
+      <WaypointForm {...formProps} unsavedContent={unsavedContent} />
     </Sheet>
   );
 }
