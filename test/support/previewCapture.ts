@@ -9,7 +9,7 @@ export function getSheetButton(page: Page, name: string | RegExp) {
   return getWaypointSheet(page).getByRole('button', { name, exact: true });
 }
 
-/** Playwright scrolls a moving target into view, which would shift the sheet's clipped container. */
+/** A press by coordinates would miss a sheet that is still moving. */
 export async function waitForSheetAtRest(page: Page) {
   const sheet = getWaypointSheet(page);
   let previousY: number | undefined;
