@@ -23,7 +23,7 @@ const LABELS_BY_GROUP: Record<string, Partial<Record<keyof Scenario, string>>> =
     visibility: 'App',
   },
   'From the next launch': {
-    platform: 'Platform',
+    os: 'Platform',
     mailAccount: 'Mail account',
     fontScale: 'Text size',
   },

@@ -30,7 +30,7 @@ const getAssetUrl = (assetModuleId: number): string =>
 
 /** The phone's services, with those replaced that a browser lacks or that the scenario steers. */
 export async function createPreviewServices(scenario: StoreApi<Scenario>): Promise<PreviewServices> {
-  const { platform, mailAccount } = scenario.getState();
+  const { os: platform, mailAccount } = scenario.getState();
   const faults = createFaultInjector();
   const files = await createBrowserFileStore(faults);
   const lifecycle = createSimulatedLifecycle();

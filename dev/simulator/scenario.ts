@@ -12,8 +12,8 @@ export const SCENARIO_CHOICES = {
   packageStore: ['normal', 'slow', 'unreachable', 'refusing'],
   storage: ['normal', 'failing', 'full'],
   visibility: ['active', 'background'],
-  /** Applies at the next launch, as does `mailAccount`. */
-  platform: ['ios', 'android'],
+  /** Applies at the next launch, as does `mailAccount`. The dev server reserves the URL parameter `platform`. */
+  os: ['ios', 'android'],
   mailAccount: ['present', 'absent'],
 } as const;
 
@@ -48,7 +48,7 @@ export const scenarioSchema = z.object({
   packageStore: createChoiceSchema(SCENARIO_CHOICES.packageStore),
   storage: createChoiceSchema(SCENARIO_CHOICES.storage),
   visibility: createChoiceSchema(SCENARIO_CHOICES.visibility),
-  platform: createChoiceSchema(SCENARIO_CHOICES.platform),
+  os: createChoiceSchema(SCENARIO_CHOICES.os),
   mailAccount: createChoiceSchema(SCENARIO_CHOICES.mailAccount),
   speedKmh: createRangeSchema(SCENARIO_RANGES.speedKmh),
   courseDeg: createRangeSchema(SCENARIO_RANGES.courseDeg),

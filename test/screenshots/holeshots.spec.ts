@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 
 import { SAMPLE_HOLESHOT_IDS } from '../../dev/samples/sampleHoleshotIds';
@@ -190,6 +191,11 @@ defineScreenState('holeshot-compare', {
 defineScreenState('holeshot-compare-milestones', {
   launch: openCompare(fourBlade, fourBladeRepeat, approximate),
   reachState: (page) => page.getByLabel(/^0–48.3 km\/h:/).scrollIntoViewIfNeeded(),
+});
+
+defineScreenState('holeshot-compare-unreadable', {
+  launch: openCompare(fourBlade, randomUUID()),
+  reachState: (page) => page.getByRole('button', { name: 'Retry' }).waitFor(),
 });
 
 defineScreenState('holeshot-result-unreadable', {

@@ -6,7 +6,7 @@ import { changeScenario, pressButton, type LaunchOptions } from '../support/prev
 import { defineScreenState } from '../support/screenshots';
 
 const launch: LaunchOptions = { install: 'samples', screen: 'ImportExport' };
-const androidLaunch: LaunchOptions = { ...launch, platform: 'android' };
+const androidLaunch: LaunchOptions = { ...launch, os: 'android' };
 const LONG_NAME = 'Sunrise wake set with all the family from Roseville Bridge down to Bantry Bay 🎣';
 
 function exportTrip(page: Page, id: string, format: 'zip' | 'gpx' = 'zip') {

@@ -72,7 +72,7 @@ defineScreenState('movie-cast-ios', {
 });
 
 defineScreenState('movie-cast-android', {
-  launch: { ...getMovieLaunch(), platform: 'android' },
+  launch: { ...getMovieLaunch(), os: 'android' },
   async reachState(page) {
     await pauseMovieAt(page, photo);
     await page.evaluate(() => {

@@ -44,3 +44,18 @@ defineScreenState('render-failure', {
     await page.getByText('Something went wrong').waitFor();
   },
 });
+
+defineScreenState('start-failure', {
+  // The preview publishes its handle just before it mounts the app, which then calls `start`.
+  async reachState(page) {
+    await page.addInitScript(() =>
+      Object.defineProperty(window, 'wakereel', {
+        set({ runtime }) {
+          runtime.start = () => Promise.reject(new Error('injected start fault'));
+        },
+      }),
+    );
+    await page.reload();
+    await page.getByText('Wakereel could not open your data').waitFor();
+  },
+});
