@@ -52,5 +52,6 @@ export function getMaxFontScale(variant: TextVariant): number {
   const { fontSize = 0 } = TEXT_STYLES[variant];
   if (fontSize >= 56) return 1;
   if (fontSize >= 26 || variant === 'tab') return 1.3;
+  if (variant === 'figureXs') return 1.4;
   return Math.min(2, MAX_SCALED_FONT_SIZE / fontSize);
 }

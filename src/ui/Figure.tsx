@@ -39,7 +39,11 @@ export function Figure({
           {value}
         </AppText>
         {unit !== undefined && (
-          <AppText variant={isLarge ? 'heading' : 'unit'} color="mutedText" maxFontSizeMultiplier={1.3}>
+          <AppText
+            variant={isLarge ? 'heading' : 'unit'}
+            color="mutedText"
+            maxFontSizeMultiplier={isLarge ? 1 : 1.3}
+          >
             {unit}
           </AppText>
         )}

@@ -44,3 +44,21 @@ test('a trip that was killed at the name prompt resumes', async ({ page }) => {
   await waitForPointCount(page, pointCount + 5);
   await expect(page.getByTestId('recording.status')).toHaveText(/Recording/);
 });
+
+for (const [width, height, fontScale] of [
+  [360, 740, 1],
+  [844, 390, 1],
+  [390, 844, 2],
+] as const) {
+  test(`at ${width}×${height} and fontScale ${fontScale}, the heading fits beside a speed in mph`, async ({
+    page,
+  }) => {
+    await page.setViewportSize({ width, height });
+    await openApp(page, { boat: 'steady', speedKmh: 110, courseDeg: 290, units: 'mph', fontScale });
+    await startTripInPreview(page, 2);
+    const screen = page.getByTestId('recording.screen');
+    const speedBox = (await screen.getByTestId('gauges.speed').boundingBox())!;
+    const headingBox = (await screen.getByTestId('gauges.heading').boundingBox())!;
+    expect(headingBox.x).toBeGreaterThan(speedBox.x + speedBox.width);
+  });
+}

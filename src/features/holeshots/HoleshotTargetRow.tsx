@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useSetting } from '../../hooks/useSetting';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
@@ -17,6 +17,7 @@ export function HoleshotTargetRow(): ReactElement {
   const target = convertSettingToTarget(useSetting('defaultTargetKmh'), unit);
   const updateSettings = useUpdateSettings();
   const [heldStep, setHeldStep] = useState<number | null>(null);
+  const { fontScale } = useWindowDimensions();
   const { min, max } = getTargetRange(unit);
 
   const canStep = (step: number): boolean => target + step >= min && target + step <= max;
@@ -48,7 +49,7 @@ export function HoleshotTargetRow(): ReactElement {
           unit={translate(`common.speedUnit.${unit}`)}
           variant="figureXs"
           isCentered
-          style={styles.value}
+          style={[styles.value, { paddingHorizontal: SPACE.xs * fontScale }]}
         />
         <IconButton label={translate('holeshots.target.increase')} icon="plus" {...getStepProps(1)} />
       </View>
@@ -58,5 +59,5 @@ export function HoleshotTargetRow(): ReactElement {
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  value: { minWidth: 64, paddingHorizontal: SPACE.sm },
+  value: { minWidth: 64 },
 });

@@ -24,7 +24,7 @@ export function GaugeStrip({ layout }: { layout: RecordingLayout }): ReactElemen
   return (
     <View style={styles.row}>
       <SpeedFigure variant={layout.hasLargeSpeed ? 'figureXl' : 'figureLg'} />
-      <View style={styles.course}>
+      <View style={[styles.stack, !layout.isCompact && styles.course]}>
         <HeadingFigure variant={courseVariant} />
         <AccelerationFigure variant={courseVariant} />
       </View>
@@ -34,6 +34,8 @@ export function GaugeStrip({ layout }: { layout: RecordingLayout }): ReactElemen
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
-  course: { minWidth: '32%', gap: SPACE.xs },
+  // Holds the longest heading. In the compact layout a label is the widest line, so nothing moves.
+  course: { minWidth: '32%' },
+  stack: { gap: SPACE.xs },
   dial: { flexGrow: 1 },
 });

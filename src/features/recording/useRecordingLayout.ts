@@ -5,13 +5,13 @@ import { clampValue } from '../../lib/math/clamp';
 import { getMaxFontScale } from '../../theme/textStyles';
 import { useIsLandscape } from '../../ui/windowSizeHooks';
 
-const SIDE_DOCK_WIDTH = { fraction: 0.42, min: 296, max: 400 };
+const SIDE_DOCK_WIDTH = { fraction: 0.44, min: 296, max: 400 };
 /** The least dock width and screen height, at the normal font size, for the large figures and buttons. */
 const MIN_REGULAR_SIZE = { width: 375, height: 660 };
 /** The same for the large speed figure alone, which needs less height beside the map than below it. */
-const MIN_LARGE_SPEED_SIZE = { width: 350, heightBelowMap: 600, heightBesideMap: 350 };
+const MIN_LARGE_SPEED_SIZE = { width: 356, heightBelowMap: 600, heightBesideMap: 350 };
 /** That figure does not grow with the text size, so its row grows by only this share of the enlargement. */
-const SPEED_ROW_GROWTH = 0.18;
+const SPEED_ROW_GROWTH = 0.22;
 
 export interface RecordingLayout {
   /** Null when the dock is below the map. */
