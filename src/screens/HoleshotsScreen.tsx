@@ -9,6 +9,7 @@ import { translate } from '../i18n/translate';
 import { MAX_CONTENT_WIDTH } from '../theme/metrics';
 import { Button } from '../ui/Button';
 import { ScreenLayout } from '../ui/ScreenLayout';
+import { useIsLandscape } from '../ui/windowSizeHooks';
 
 /** In landscape the actions join the header, if they fit, since a footer would hide most of the list. */
 const MIN_HEADER_ACTIONS_WIDTH = 600;
@@ -16,9 +17,9 @@ const MIN_HEADER_ACTIONS_WIDTH = 600;
 export function HoleshotsScreen(): ReactElement {
   const navigation = useNavigation();
   const selection = useCompareSelection();
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const hasHeaderActions =
-    width > height && Math.min(width, MAX_CONTENT_WIDTH) / fontScale >= MIN_HEADER_ACTIONS_WIDTH;
+    useIsLandscape() && Math.min(width, MAX_CONTENT_WIDTH) / fontScale >= MIN_HEADER_ACTIONS_WIDTH;
   const actions = <ListActions selection={selection} />;
   return (
     <ScreenLayout

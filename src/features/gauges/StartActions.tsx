@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
-import { useRuntime } from '../../hooks/useRuntime';
 import { translate } from '../../i18n/translate';
 import { SPACE } from '../../theme/metrics';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { StartHoleshotButton } from '../holeshots/StartHoleshotButton';
+import { useRecording } from '../recording/useRecording';
 import { useStartTrip } from '../recording/useStartTrip';
 import { useGaugeSize } from './gaugeSizes';
 import { useLocationAccess } from './useGps';
@@ -17,7 +16,7 @@ const COMPACT_PROPS = { size: 'compact', style: { paddingHorizontal: SPACE.sm } 
 export function StartActions(): ReactElement {
   const sizeProps = useGaugeSize() === 'compact' ? COMPACT_PROPS : {};
   const { startTrip, isStarting } = useStartTrip();
-  const isTripOpen = useStore(useRuntime().recording.state, ({ status }) => status !== 'idle');
+  const isTripOpen = useRecording(({ status }) => status !== 'idle');
   const access = useLocationAccess();
   // Before the first prompt the buttons stay enabled, since starting asks for the permission.
   const isBlocked = access !== 'granted' && access !== 'undetermined';

@@ -162,7 +162,7 @@ describe('saving', () => {
     await expect(runtime.recording.saveTrip('None')).rejects.toMatchObject({ code: 'noTrip' });
   });
 
-  test('reuses the place of the suggested name', async () => {
+  test('reads the place list once for the suggested name and the record', async () => {
     const app = await launchRecordingApp();
     const readPlaceList = jest.spyOn(app.services.mapAssets, 'readPlaceList');
     await driveBoat(app, { count: 2 });

@@ -1,6 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useSetting } from '../../../hooks/useSetting';
@@ -11,6 +10,7 @@ import { Button } from '../../../ui/Button';
 import { StatusPanel } from '../../../ui/StatusPanel';
 import { LocationAccessNotice } from '../../gauges/LocationAccessNotice';
 import { useLocationAccess } from '../../gauges/useGps';
+import { useRecording } from '../../recording/useRecording';
 import { useRecordingFailureToast } from '../../recording/useRecordingFailureToast';
 import { summarizeHoleshot } from '../holeshotText';
 import { useHoleshotRecord } from '../useHoleshots';
@@ -22,7 +22,7 @@ export function useRunBlocker(): Blocker | null {
   // Read once, because the result of this screen's own run is unsaved too.
   const [unsavedRecord] = useState(useHoleshotRecord());
   const access = useLocationAccess();
-  const isTripRecording = useStore(useRuntime().recording.state, ({ status }) => status === 'recording');
+  const isTripRecording = useRecording(({ status }) => status === 'recording');
   if (unsavedRecord) return { type: 'unsavedResult', holeshot: unsavedRecord.holeshot };
   if (access !== 'granted') return { type: 'location' };
   return isTripRecording ? { type: 'trip' } : null;
